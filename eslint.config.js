@@ -1,0 +1,26 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '**/.venv', 'dev/.data', '**/generated']),
+  expoConfig,
+  {
+    files: ['frontend/index.ts', 'frontend/src/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            { target: './frontend', from: './dev' },
+            { target: './frontend/src/domain', from: './frontend/src/hooks' },
+            { target: './frontend/src/services', from: './frontend/src/hooks' },
+            { target: './frontend/src/services', from: './frontend/src/components' },
+            { target: './frontend/src/hooks', from: './frontend/src/screens' },
+            { target: './frontend/src/components', from: './frontend/src/screens' },
+          ],
+        },
+      ],
+    },
+  },
+]);
