@@ -1,0 +1,75 @@
+export const DENOMINATIONS = [500, 200, 100, 50, 20, 10, 5] as const;
+export type Denomination = (typeof DENOMINATIONS)[number];
+
+export const MAX_BANKNOTE_QUANTITY = 9999;
+
+const MS_PER_HUNDREDTH_HOUR = 36_000;
+
+export interface BanknoteQuantity {
+  denomination: number;
+  quantity: number;
+}
+
+export interface ShiftFigures {
+  openingFloatCents: number;
+  balanceCents: number;
+  banknotes: readonly BanknoteQuantity[];
+  coinsCents: number;
+  durationMs: number;
+  wageCents: number;
+  toleranceCents: number;
+}
+
+export interface ShiftTotals {
+  expectedCashCents: number;
+  countedCashCents: number;
+  differenceCents: number;
+  hoursHundredths: number;
+  laborCostCents: number;
+  status: 'closed' | 'flagged';
+}
+
+/** Divides non-negative integers and rounds half up, without a fractional intermediate value. */
+function divideHalfUp(dividend: number, divisor: number): number {
+  const remainder = dividend % divisor;
+  return (dividend - remainder) / divisor + (remainder * 2 >= divisor ? 1 : 0);
+}
+
+export function calculateCountedCash(
+  banknotes: readonly BanknoteQuantity[],
+  coinsCents: number,
+): number {
+  return banknotes.reduce(
+    (totalCents, { denomination, quantity }) => totalCents + denomination * 100 * quantity,
+    coinsCents,
+  );
+}
+
+/** Returns hundredths of an hour. A negative duration counts as zero. */
+export function calculateHours(durationMs: number): number {
+  return divideHalfUp(Math.max(0, durationMs), MS_PER_HUNDREDTH_HOUR);
+}
+
+export function calculateLaborCost(hoursHundredths: number, wageCents: number): number {
+  return divideHalfUp(hoursHundredths * wageCents, 100);
+}
+
+export function isWithinTolerance(differenceCents: number, toleranceCents: number): boolean {
+  return Math.abs(differenceCents) <= toleranceCents;
+}
+
+/** Previews the figures that the server stores. `fixtures/shift-totals.json` keeps both equal. */
+export function calculateShiftTotals(figures: ShiftFigures): ShiftTotals {
+  const expectedCashCents = figures.openingFloatCents + figures.balanceCents;
+  const countedCashCents = calculateCountedCash(figures.banknotes, figures.coinsCents);
+  const differenceCents = countedCashCents - expectedCashCents;
+  const hoursHundredths = calculateHours(figures.durationMs);
+  return {
+    expectedCashCents,
+    countedCashCents,
+    differenceCents,
+    hoursHundredths,
+    laborCostCents: calculateLaborCost(hoursHundredths, figures.wageCents),
+    status: isWithinTolerance(differenceCents, figures.toleranceCents) ? 'closed' : 'flagged',
+  };
+}
