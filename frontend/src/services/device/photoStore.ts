@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { PhotoStore } from './adapters';
+import { reducePhoto } from './reducePhoto';
+
+declare global {
+  /** React Native's FormData streams a local file from its URI; the DOM types lack this overload. */
+  interface FormData {
+    append(name: string, value: { uri: string; name: string; type: string }): void;
+  }
+}
+
+/** In the document directory, because the system may clear the cache directory at any time. */
+function getPhotoDirectory(): Directory {
+  return new Directory(Paths.document, 'photos');
+}
+
+function getPhotoFile(fileName: string): File {
+  return new File(getPhotoDirectory(), fileName);
+}
+
+export const photoStore: PhotoStore = {
+  async savePhoto(captureUri) {
+    const reducedUri = await reducePhoto(captureUri, async (uri) => new File(uri).size);
+    const fileName = `${randomUUID()}.jpg`;
+    getPhotoDirectory().create({ idempotent: true });
+    await new File(reducedUri).move(getPhotoFile(fileName));
+    return fileName;
+  },
+
+  async getPhotoUri(fileName) {
+    const file = getPhotoFile(fileName);
+    return file.exists ? file.uri : null;
+  },
+
+  async appendPhotoPart(formData, fieldName, fileName) {
+    const { uri } = getPhotoFile(fileName);
+    formData.append(fieldName, { uri, name: fileName, type: 'image/jpeg' });
+  },
+
+  async deletePhoto(fileName) {
+    const file = getPhotoFile(fileName);
+    if (file.exists) file.delete();
+  },
+};
