@@ -1,0 +1,3 @@
+import type { cashBook as english } from '../en/cashBook';
+
+export const cashBook: typeof english = {};
