@@ -1,0 +1,33 @@
+from kasklaar.routers import (
+    audit_entries,
+    auth,
+    businesses,
+    cash_movements,
+    correction_requests,
+    events,
+    expenses,
+    health,
+    me,
+    media,
+    members,
+    reports,
+    shifts,
+    shops,
+)
+
+ROUTERS = [
+    health.router,
+    auth.router,
+    me.router,
+    businesses.router,
+    shops.router,
+    members.router,
+    media.router,
+    shifts.router,
+    correction_requests.router,
+    expenses.router,
+    cash_movements.router,
+    reports.router,
+    audit_entries.router,
+    events.router,
+]

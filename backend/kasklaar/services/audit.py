@@ -1,0 +1,137 @@
+"""The audit log."""
+
+from uuid import UUID
+
+from pydantic_core import to_jsonable_python
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.domain.enums import AuditAction, Entity
+from kasklaar.models import (
+    AuditEntry,
+    Business,
+    CashMovement,
+    CorrectionRequest,
+    Expense,
+    Member,
+    Shift,
+    Shop,
+)
+from kasklaar.models.audit_entry import Snapshot
+from kasklaar.schemas.audit_entry import AuditEntryPage, AuditEntryQuery
+from kasklaar.services.pagination import Keyset
+from kasklaar.services.scope import Caller, select_visible
+
+AuditedRecord = Business | Shop | Member | Shift | Expense | CashMovement | CorrectionRequest
+
+ENTITY_BY_MODEL = {
+    Business: Entity.BUSINESS,
+    Shop: Entity.SHOP,
+    Member: Entity.MEMBER,
+    Shift: Entity.SHIFT,
+    Expense: Entity.EXPENSE,
+    CashMovement: Entity.CASH_MOVEMENT,
+    CorrectionRequest: Entity.CORRECTION_REQUEST,
+}
+
+# The fields that an action can change, and those that identify the record to a reader.
+SNAPSHOT_FIELDS = {
+    Entity.BUSINESS: ["name", "tolerance_srd"],
+    Entity.SHOP: ["name", "active"],
+    Entity.MEMBER: ["display_name", "email", "role", "hourly_wage_srd", "shop_ids", "status"],
+    Entity.SHIFT: [
+        "member_name",
+        "shop_id",
+        "work_date",
+        "status",
+        "clock_out_at",
+        "adjusted_difference_srd",
+        "adjusted_commission_srd",
+        "adjusted_hours",
+    ],
+    Entity.EXPENSE: [
+        "shop_id",
+        "date",
+        "category",
+        "amount_srd",
+        "note",
+        "receipt_photo_id",
+        "paid_from_till",
+        "paid_at",
+        "voided",
+        "void_reason",
+    ],
+    Entity.CASH_MOVEMENT: [
+        "shop_id",
+        "movement_type",
+        "amount_srd",
+        "occurred_at",
+        "needs_confirmation",
+        "voided",
+        "void_reason",
+    ],
+    Entity.CORRECTION_REQUEST: [
+        "shop_id",
+        "shift_id",
+        "adjustment_type",
+        "amount_srd",
+        "hours",
+        "reason",
+        "status",
+        "rejection_reason",
+    ],
+}
+
+AUDIT_KEYSET = Keyset(AuditEntry.at, AuditEntry.id)
+
+
+def take_snapshot(record: AuditedRecord) -> Snapshot:
+    field_names = SNAPSHOT_FIELDS[ENTITY_BY_MODEL[type(record)]]
+    return {name: to_jsonable_python(getattr(record, name)) for name in field_names}
+
+
+async def write_audit_entry(
+    session: AsyncSession,
+    caller: Caller,
+    record: AuditedRecord,
+    action: AuditAction,
+    before: Snapshot | None,
+) -> None:
+    """Flush `record` and log its change since `before`. An update without a change logs nothing."""
+    await session.flush()
+    after = take_snapshot(record)
+    if action == AuditAction.UPDATE and after == before:
+        return
+    session.add(
+        AuditEntry(
+            business_id=caller.business_id,
+            shop_ids=_get_shop_ids(record),
+            entity=ENTITY_BY_MODEL[type(record)],
+            entity_id=record.id,
+            action=action,
+            member_id=caller.member_id,
+            before=before,
+            after=after,
+        )
+    )
+
+
+def _get_shop_ids(record: AuditedRecord) -> list[UUID]:
+    match record:
+        case Business():
+            return []
+        case Shop():
+            return [record.id]
+        case Member():
+            return record.shop_ids
+        case _:
+            return [record.shop_id]
+
+
+async def list_audit_entries(
+    session: AsyncSession, caller: Caller, query: AuditEntryQuery
+) -> AuditEntryPage:
+    filters = query.model_dump(include={"entity_id", "entity", "member_id"}, exclude_none=True)
+    statement = select_visible(caller, AuditEntry).filter_by(**filters)
+    rows = await session.scalars(AUDIT_KEYSET.select_page(statement, query))
+    entries, next_cursor = AUDIT_KEYSET.split_page(rows.all(), query)
+    return AuditEntryPage(items=entries, next_cursor=next_cursor)

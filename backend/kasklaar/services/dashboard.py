@@ -1,0 +1,84 @@
+from typing import Any
+
+from sqlalchemy import Select, exists, func, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.domain.periods import DateRange, get_current_date
+from kasklaar.models import CashMovement, Shift, Shop
+from kasklaar.schemas.report import DashboardResponse, DashboardShop, Totals
+from kasklaar.services.scope import Caller, build_scope_filter
+from kasklaar.services.shops import SHOP_NAME_ORDER
+from kasklaar.services.totals import select_figures, select_totals
+
+
+async def get_dashboard(session: AsyncSession, caller: Caller) -> DashboardResponse:
+    today = get_current_date()
+    figures = select_figures(caller, DateRange(today, today))
+    total_rows = await session.execute(
+        select_totals(figures)
+        .add_columns(figures.c.shop_id)
+        .group_by(func.rollup(figures.c.shop_id))
+    )
+    # The rollup's row for all shops has shop_id None.
+    totals_by_shop_id = {row.shop_id: Totals.model_validate(row) for row in total_rows}
+
+    shops = []
+    for row in await session.execute(_select_shop_states(caller)):
+        has_activity = row.open_shift_count or row.flagged_shift_count
+        if row.active or has_activity or row.shop_id in totals_by_shop_id:
+            totals = totals_by_shop_id.get(row.shop_id, Totals())
+            shops.append(
+                DashboardShop(**row._asdict(), closed_shift_count=totals.shift_count, totals=totals)
+            )
+    return DashboardResponse(date=today, totals=totals_by_shop_id[None], shops=shops)
+
+
+def _select_shop_states(caller: Caller) -> Select[*tuple[Any, ...]]:
+    open_shifts = (
+        select(Shift.shop_id, func.count().label("shift_count"))
+        .where(build_scope_filter(caller, Shift), Shift.clock_out_at.is_(None))
+        .group_by(Shift.shop_id)
+        .subquery()
+    )
+    newest_first_ids = func.array_agg(aggregate_order_by(Shift.id, Shift.clock_in_at.desc()))
+    flagged_shifts = (
+        select(
+            Shift.shop_id, func.count().label("shift_count"), newest_first_ids[1].label("latest_id")
+        )
+        # The condition on review_reason selects the partial index.
+        .where(
+            build_scope_filter(caller, Shift),
+            Shift.review_reason.is_not(None),
+            Shift.has_discrepancy,
+        )
+        .group_by(Shift.shop_id)
+        .subquery()
+    )
+    last_count = (
+        select(Shift.counted_at, Shift.counted_cash_srd)
+        .where(Shift.shop_id == Shop.id, Shift.counted_at.is_not(None))
+        .order_by(Shift.counted_at.desc(), Shift.client_id.desc())
+        .limit(1)
+        .lateral()
+    )
+    has_movement = exists().where(CashMovement.shop_id == Shop.id, ~CashMovement.voided)
+    return (
+        select(
+            Shop.id.label("shop_id"),
+            Shop.name.label("shop_name"),
+            Shop.active,
+            func.coalesce(open_shifts.c.shift_count, 0).label("open_shift_count"),
+            func.coalesce(flagged_shifts.c.shift_count, 0).label("flagged_shift_count"),
+            flagged_shifts.c.latest_id.label("latest_flagged_shift_id"),
+            last_count.c.counted_at.label("last_counted_at"),
+            last_count.c.counted_cash_srd.label("last_counted_cash_srd"),
+            (last_count.c.counted_at.is_not(None) | has_movement).label("has_cash_entries"),
+        )
+        .select_from(Shop)
+        .outerjoin(open_shifts, open_shifts.c.shop_id == Shop.id)
+        .outerjoin(flagged_shifts, flagged_shifts.c.shop_id == Shop.id)
+        .outerjoin(last_count, true())
+        .where(build_scope_filter(caller, Shop))
+        .order_by(*SHOP_NAME_ORDER)
+    )

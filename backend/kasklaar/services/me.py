@@ -1,0 +1,40 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.models import Business, Member, Shift
+from kasklaar.schemas.me import MeResponse
+from kasklaar.services.auth_sessions import Identity, get_identity
+from kasklaar.services.invites import accept_invite
+from kasklaar.services.locks import lock_account
+from kasklaar.services.shift_opening import find_open_shift
+from kasklaar.services.shops import list_shops_by_name
+
+
+async def get_me(session: AsyncSession, identity: Identity) -> MeResponse:
+    if identity.caller is None:
+        await accept_invite(session, await lock_account(session, identity.email))
+        identity = await get_identity(session, identity.session_id)
+    caller = identity.caller
+    if caller is None:
+        return MeResponse(email=identity.email)
+
+    last_shop_id = (
+        select(Shift.shop_id)
+        .where(Shift.member_id == caller.member_id)
+        .order_by(Shift.clock_in_at.desc())
+        .limit(1)
+    )
+    result = await session.execute(
+        select(Member, Business, last_shop_id.scalar_subquery())
+        .join_from(Member, Business)
+        .where(Member.id == caller.member_id)
+    )
+    member, business, shop_id = result.one()
+    return MeResponse(
+        email=identity.email,
+        member=member,
+        business=business,
+        shops=await list_shops_by_name(session, caller),
+        open_shift=await find_open_shift(session, caller),
+        last_shop_id=shop_id,
+    )

@@ -1,0 +1,81 @@
+from uuid import UUID, uuid5
+
+from anyio import CapacityLimiter, to_thread
+from sqlalchemy import exists, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.adapters.media_store import MediaStore
+from kasklaar.domain.jpeg import reencode_photo
+from kasklaar.errors import NotFoundError
+from kasklaar.limits import UPLOADS_PER_ACCOUNT
+from kasklaar.models import Expense, Member, Photo, Shift
+from kasklaar.schemas.photo import PhotoResponse, PhotoSize, PhotoUpload
+from kasklaar.services.auth_sessions import Identity
+from kasklaar.services.rate_limits import consume_rate_limit
+from kasklaar.services.scope import Caller, build_scope_filter
+
+# A decoded photo takes tens of megabytes, so few are decoded at a time.
+DECODING_LIMITER = CapacityLimiter(2)
+
+
+def get_storage_key(photo_id: UUID, size: PhotoSize) -> str:
+    return f"{photo_id.hex[:2]}/{photo_id}-{size}.jpg"
+
+
+async def check_upload_allowed(session: AsyncSession, identity: Identity) -> None:
+    """A deactivated member may still upload the photo of a shift that they had started."""
+    if identity.caller is None:
+        uncounted_shift = exists().where(
+            Shift.member_id == Member.id,
+            Member.auth_user_id == identity.account_id,
+            Shift.counted_at.is_(None),
+        )
+        if not await session.scalar(select(uncounted_shift)):
+            identity.require_caller()
+    await consume_rate_limit(session, UPLOADS_PER_ACCOUNT, identity.account_id)
+
+
+async def store_photo(
+    session: AsyncSession, media_store: MediaStore, account_id: UUID, upload: PhotoUpload
+) -> PhotoResponse:
+    """Write the files before the row, so that a returned id always has its photo."""
+    photo_id = uuid5(account_id, str(upload.client_id))
+    is_stored = await session.get(Photo, photo_id) is not None
+    # Returns the connection to the pool while the photo is encoded and written.
+    await session.close()
+    if not is_stored:
+        photo = await to_thread.run_sync(reencode_photo, upload.file.file, limiter=DECODING_LIMITER)
+        await media_store.write_file(get_storage_key(photo_id, PhotoSize.FULL), photo.full)
+        await media_store.write_file(
+            get_storage_key(photo_id, PhotoSize.THUMBNAIL), photo.thumbnail
+        )
+        await session.execute(
+            insert(Photo)
+            .values(id=photo_id, account_id=account_id, client_id=upload.client_id)
+            .on_conflict_do_nothing()
+        )
+    return PhotoResponse(photo_id=photo_id)
+
+
+async def check_own_photo(session: AsyncSession, account_id: UUID, photo_id: UUID) -> None:
+    if await session.scalar(select(Photo.id).filter_by(id=photo_id, account_id=account_id)) is None:
+        raise NotFoundError(Photo.__tablename__, photo_id)
+
+
+async def read_photo(
+    session: AsyncSession, media_store: MediaStore, caller: Caller, photo_id: UUID, size: PhotoSize
+) -> bytes:
+    """A photo is visible with its shift or expense, and to its uploader until it has one."""
+    shift = exists().where(Shift.sheet_photo_id == photo_id)
+    expense = exists().where(Expense.receipt_photo_id == photo_id)
+    own_upload = exists().where(Photo.id == photo_id, Photo.account_id == caller.account_id)
+    is_visible = or_(
+        shift.where(build_scope_filter(caller, Shift)),
+        expense.where(build_scope_filter(caller, Expense)),
+        own_upload & ~shift & ~expense,
+    )
+    if not await session.scalar(select(is_visible)):
+        raise NotFoundError(Photo.__tablename__, photo_id)
+    await session.close()
+    return await media_store.read_file(get_storage_key(photo_id, size))

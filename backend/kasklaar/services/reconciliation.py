@@ -1,0 +1,46 @@
+"""Corrects a count that was closed on a float that has since turned out to be wrong."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.domain.enums import AdjustmentType, ReconciliationCause, ShiftStatus
+from kasklaar.models import Adjustment
+from kasklaar.services.events import publish_change
+from kasklaar.services.opening_float import calculate_opening_float, find_next_counted_shift
+
+
+async def reconcile_next_count(
+    session: AsyncSession,
+    cause: ReconciliationCause,
+    shop_id: UUID,
+    after_time: datetime,
+    after_client_id: UUID | None = None,
+) -> None:
+    """Make the next count's automatic adjustments sum to (stored float - correct float).
+
+    Call with the shop locked. Later counts start from that count's cash, so they stay right.
+    """
+    shift = await find_next_counted_shift(session, shop_id, after_time, after_client_id)
+    if shift is None or shift.counted_at is None:
+        return
+    correct_float = await calculate_opening_float(
+        session, shop_id, shift.counted_at, shift.client_id
+    )
+    float_error_srd = shift.opening_float_srd - correct_float.opening_float_srd
+    amount_srd = float_error_srd - shift.automatic_adjustment_srd
+    if amount_srd == 0:
+        return
+    session.add(
+        Adjustment(
+            shift_id=shift.id,
+            adjustment_type=AdjustmentType.CASH,
+            amount_srd=amount_srd,
+            reconciliation_cause=cause,
+            reason=f"{cause}: the correct opening float is {correct_float.opening_float_srd}",
+        )
+    )
+    shift.automatic_adjustment_srd = float_error_srd
+    shift.changed_since_review = shift.status == ShiftStatus.REVIEWED
+    await publish_change(session, shift, "adjusted")

@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from sqlalchemy import func, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.domain.periods import DateRange, get_period_range, get_previous_period_range
+from kasklaar.models import Shop
+from kasklaar.schemas.report import (
+    CategoryTotal,
+    DailyTotals,
+    RangeReport,
+    ReportQuery,
+    ReportResponse,
+    ShopTotals,
+    Totals,
+)
+from kasklaar.services.scope import Caller, get_visible
+from kasklaar.services.shops import list_shops_by_name
+from kasklaar.services.totals import select_figures, select_totals
+
+
+async def get_report(session: AsyncSession, caller: Caller, query: ReportQuery) -> ReportResponse:
+    date_range = get_period_range(query.period, query.date)
+    report = await get_range_report(session, caller, date_range, query.shop)
+    previous_range = get_previous_period_range(query.period, query.date)
+    previous_figures = select_figures(caller, previous_range, query.shop)
+    previous_totals = (await session.execute(select_totals(previous_figures))).one()
+    return ReportResponse(**dict(report), previous_net_result_srd=previous_totals.net_result_srd)
+
+
+async def get_range_report(
+    session: AsyncSession, caller: Caller, date_range: DateRange, shop_id: UUID | None
+) -> RangeReport:
+    if shop_id is None:
+        shops = await list_shops_by_name(session, caller)
+    else:
+        shops = [await get_visible(session, caller, Shop, shop_id)]
+
+    figures = select_figures(caller, date_range, shop_id)
+    group_columns = (figures.c.date, figures.c.shop_id, figures.c.category)
+    rows = await session.execute(
+        select_totals(figures)
+        .add_columns(*group_columns, func.grouping(figures.c.category).label("spans_categories"))
+        .group_by(func.grouping_sets(tuple_(), *group_columns))
+    )
+    totals = Totals()
+    totals_by_date = {day: Totals() for day in date_range.list_dates()}
+    totals_by_shop_id = {}
+    category_totals = []
+    for row in rows:
+        if row.date is not None:
+            totals_by_date[row.date] = Totals.model_validate(row)
+        elif row.shop_id is not None:
+            totals_by_shop_id[row.shop_id] = Totals.model_validate(row)
+        elif row.category is not None:
+            category_totals.append(CategoryTotal.model_validate(row))
+        elif row.spans_categories:
+            totals = Totals.model_validate(row)
+
+    return RangeReport(
+        start_date=date_range.start_date,
+        end_date=date_range.end_date,
+        totals=totals,
+        daily_totals=[DailyTotals(date=day, totals=value) for day, value in totals_by_date.items()],
+        shop_totals=[
+            ShopTotals(
+                shop_id=shop.id,
+                shop_name=shop.name,
+                totals=totals_by_shop_id.get(shop.id, Totals()),
+            )
+            for shop in shops
+            if shop.active or shop.id in totals_by_shop_id
+        ],
+        category_totals=sorted(category_totals, key=lambda item: item.expenses_srd, reverse=True),
+    )

@@ -1,0 +1,201 @@
+"""The two ways in which a shift ends: the member's close and an administrator's force-close."""
+
+from datetime import datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.domain.enums import AuditAction, ReconciliationCause, ShiftStatus
+from kasklaar.domain.request_clock import RequestClock
+from kasklaar.domain.shift_totals import (
+    COINS_DENOMINATION,
+    calculate_cash_totals,
+    calculate_hours,
+    calculate_labor_cost,
+)
+from kasklaar.errors import ConflictError, ErrorCode, NotFoundError, RuleViolationError
+from kasklaar.models import BanknoteCount, Business, Member, Shift, Shop
+from kasklaar.schemas.shift import (
+    CloseShiftRequest,
+    ForceCloseRequest,
+    ShiftDetailResponse,
+    ShiftResponse,
+)
+from kasklaar.services.audit import take_snapshot, write_audit_entry
+from kasklaar.services.auth_sessions import Identity
+from kasklaar.services.events import publish_change
+from kasklaar.services.locks import get_with_shop_lock
+from kasklaar.services.opening_float import calculate_opening_float
+from kasklaar.services.photos import check_own_photo
+from kasklaar.services.reconciliation import reconcile_next_count
+from kasklaar.services.scope import Caller, reject_self_approval
+from kasklaar.services.shifts import get_shift_detail
+
+MAX_SHIFT_DURATION = timedelta(hours=24)
+
+
+async def close_shift(
+    session: AsyncSession, identity: Identity, clock: RequestClock, request: CloseShiftRequest
+) -> ShiftResponse:
+    """Store a cash count. It takes an `Identity` because a deactivated member may still close."""
+    shift = await _lock_own_shift(session, identity, request)
+    if shift.close_client_id == request.client_id:
+        return ShiftResponse.model_validate(shift)
+    if shift.counted_at is not None:
+        identity.require_caller()
+        raise ConflictError(ErrorCode.SHIFT_ALREADY_CLOSED, f"shift_id={shift.id} has a count")
+
+    count_time = clock.resolve_tap_time(request.clock_out_at, not_before=shift.clock_in_at)
+    if not shift.force_closed and count_time.value - shift.clock_in_at > MAX_SHIFT_DURATION:
+        raise RuleViolationError(
+            ErrorCode.SHIFT_TOO_LONG,
+            f"clock_out_at={count_time.value.isoformat()} is more than 24 hours after "
+            f"clock_in_at={shift.clock_in_at.isoformat()}",
+        )
+    await check_own_photo(session, identity.account_id, request.sheet_photo_id)
+    opening_float = await calculate_opening_float(
+        session, shift.shop_id, count_time.value, shift.client_id
+    )
+    slip_number, tolerance_srd = await _allocate_slip_number(session, shift.business_id)
+    if not shift.force_closed:
+        await _set_clock_out(session, shift, count_time.value)
+
+    _set_cash_count(shift, request, opening_float.opening_float_srd, tolerance_srd)
+    shift.slip_number = slip_number
+    shift.counted_at = count_time.value
+    shift.close_received_at = clock.received_at
+    shift.time_replaced = shift.time_replaced or count_time.is_replaced
+    session.add_all(_build_banknote_counts(shift.id, request))
+    await reconcile_next_count(
+        session, ReconciliationCause.LATE_COUNT, shift.shop_id, count_time.value, shift.client_id
+    )
+    await publish_change(session, shift, "closed")
+    return ShiftResponse.model_validate(shift)
+
+
+async def force_close_shift(
+    session: AsyncSession,
+    caller: Caller,
+    clock: RequestClock,
+    shift_id: UUID,
+    request: ForceCloseRequest,
+) -> ShiftDetailResponse:
+    shift = await get_with_shop_lock(session, caller, Shift, shift_id)
+    reject_self_approval(caller, shift.member_id)
+    if shift.status != ShiftStatus.OPEN:
+        raise ConflictError(
+            ErrorCode.SHIFT_ALREADY_CLOSED, f"shift_id={shift.id} has status={shift.status}"
+        )
+    clock_out_at = clock.resolve_entered_time("clock_out_at", request.clock_out_at)
+    if clock_out_at < shift.clock_in_at:
+        raise RuleViolationError(
+            ErrorCode.VALIDATION_ERROR,
+            f"clock_out_at={clock_out_at.isoformat()} is before "
+            f"clock_in_at={shift.clock_in_at.isoformat()}",
+        )
+    before = take_snapshot(shift)
+    await _set_clock_out(session, shift, clock_out_at)
+    shift.status = ShiftStatus.CLOSED
+    shift.force_closed = True
+    await write_audit_entry(session, caller, shift, AuditAction.FORCE_CLOSE, before)
+    await publish_change(session, shift, "force_closed")
+    return await get_shift_detail(session, caller, shift.id)
+
+
+async def _lock_own_shift(
+    session: AsyncSession, identity: Identity, request: CloseShiftRequest
+) -> Shift:
+    """Return the shift that this close already ended, or else the one that it names."""
+    own_member_ids = select(Member.id).where(Member.auth_user_id == identity.account_id)
+    is_stored_close = Shift.close_client_id == request.client_id
+    own_shift = (
+        select(Shift)
+        .where(
+            Shift.member_id.in_(own_member_ids),
+            is_stored_close | (Shift.client_id == request.shift_client_id),
+        )
+        .order_by(is_stored_close.desc().nulls_last())
+        .limit(1)
+    )
+    shop_id = own_shift.with_only_columns(Shift.shop_id).scalar_subquery()
+    await session.execute(select(Shop.id).where(Shop.id == shop_id).with_for_update(key_share=True))
+    shift = await session.scalar(own_shift)
+    if shift is None:
+        identity.require_caller()
+        raise NotFoundError(Shift.__tablename__, request.shift_client_id)
+    return shift
+
+
+async def _allocate_slip_number(session: AsyncSession, business_id: UUID) -> tuple[int, Decimal]:
+    """Return the next slip number and the current tolerance. A rollback leaves no gap."""
+    result = await session.execute(
+        update(Business)
+        .where(Business.id == business_id)
+        .values(last_slip_number=Business.last_slip_number + 1)
+        .returning(Business.last_slip_number, Business.tolerance_srd)
+    )
+    slip_number, tolerance_srd = result.one()
+    return slip_number, tolerance_srd
+
+
+async def _set_clock_out(session: AsyncSession, shift: Shift, clock_out_at: datetime) -> None:
+    """Set the hours and labor cost, and mark the member's shifts that overlap this one."""
+    overlapping_shifts = await session.scalars(
+        update(Shift)
+        .where(
+            Shift.member_id == shift.member_id,
+            Shift.clock_in_at < clock_out_at,
+            Shift.clock_out_at > shift.clock_in_at,
+        )
+        .values(overlapping=True)
+        .returning(Shift.id)
+        .execution_options(synchronize_session=False)
+    )
+    shift.overlapping = overlapping_shifts.first() is not None
+    shift.clock_out_at = clock_out_at
+    shift.hours = calculate_hours(clock_out_at - shift.clock_in_at)
+    shift.labor_cost_srd = calculate_labor_cost(shift.hours, shift.wage_at_shift_srd)
+
+
+def _set_cash_count(
+    shift: Shift, request: CloseShiftRequest, opening_float_srd: Decimal, tolerance_srd: Decimal
+) -> None:
+    totals = calculate_cash_totals(
+        opening_float_srd=opening_float_srd,
+        balance_srd=request.balance_srd,
+        quantity_by_denomination={row.denomination: row.quantity for row in request.banknotes},
+        coins_srd=request.coins_srd,
+        tolerance_srd=tolerance_srd,
+    )
+    shift.close_client_id = request.client_id
+    shift.opening_float_srd = opening_float_srd
+    shift.tolerance_srd = tolerance_srd
+    shift.commission_srd = request.commission_srd
+    shift.balance_srd = request.balance_srd
+    shift.sheet_photo_id = request.sheet_photo_id
+    shift.note = request.note
+    shift.expected_cash_srd = totals.expected_cash_srd
+    shift.counted_cash_srd = totals.counted_cash_srd
+    shift.difference_srd = totals.difference_srd
+    shift.status = totals.status
+    # A review of the force-closed shift did not cover these figures.
+    shift.reviewed_by = None
+    shift.reviewed_at = None
+
+
+def _build_banknote_counts(shift_id: UUID, request: CloseShiftRequest) -> list[BanknoteCount]:
+    counts = [
+        BanknoteCount(
+            shift_id=shift_id,
+            denomination=row.denomination,
+            quantity=row.quantity,
+            amount_srd=Decimal(row.denomination * row.quantity),
+        )
+        for row in request.banknotes
+    ]
+    coins = BanknoteCount(
+        shift_id=shift_id, denomination=COINS_DENOMINATION, quantity=0, amount_srd=request.coins_srd
+    )
+    return [count for count in [*counts, coins] if count.amount_srd > 0]

@@ -1,0 +1,122 @@
+"""Hours and differences per member."""
+
+from decimal import Decimal
+
+from sqlalchemy import Date, cast, extract, func, literal_column, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasklaar.domain.enums import Period
+from kasklaar.domain.periods import ONE_DAY, get_current_date, get_day_start, get_period_range
+from kasklaar.models import Member, Shift, Shop
+from kasklaar.schemas.report import (
+    DailyDifference,
+    DateRangeQuery,
+    HoursResponse,
+    MemberTotals,
+    PeriodHours,
+    ShiftTotals,
+    StaffReportResponse,
+)
+from kasklaar.services.date_ranges import validate_date_range
+from kasklaar.services.scope import Caller, check_visible_if_given
+from kasklaar.services.totals import (
+    SHIFT_TOTAL_COLUMNS,
+    build_closed_shift_filters,
+    sum_or_zero,
+    sum_shift_totals,
+)
+
+STANDARD_DAILY_HOURS = Decimal("8.5")
+ISO_SUNDAY = 7
+OWN_HOURS_HISTORY = 365 * ONE_DAY
+
+
+async def get_staff_report(
+    session: AsyncSession, caller: Caller, query: DateRangeQuery
+) -> StaffReportResponse:
+    date_range = validate_date_range(query.start_date, query.end_date)
+    await check_visible_if_given(session, caller, Shop, query.shop_id)
+    days = (
+        select(
+            Shift.member_id,
+            Shift.work_date,
+            (func.count(Shift.counted_at) > 0).label("has_count"),
+            *SHIFT_TOTAL_COLUMNS,
+        )
+        .where(*build_closed_shift_filters(caller, date_range, query.shop_id))
+        .group_by(Shift.member_id, Shift.work_date)
+        .subquery()
+    )
+    is_sunday = extract("isodow", days.c.work_date) == ISO_SUNDAY
+    member_name = select(Member.display_name).where(Member.id == days.c.member_id).scalar_subquery()
+    result = await session.execute(
+        select(
+            days.c.member_id,
+            member_name.label("member_name"),
+            *sum_shift_totals(days),
+            func.coalesce(func.sum(days.c.hours).filter(is_sunday), 0).label("sunday_hours"),
+            sum_or_zero(func.greatest(days.c.hours - STANDARD_DAILY_HOURS, 0)).label("overtime"),
+            *(
+                func.array_agg(column)
+                .aggregate_order_by(days.c.work_date)
+                .filter(days.c.has_count)
+                .label(label)
+                for label, column in [
+                    ("dates", days.c.work_date),
+                    ("differences", days.c.adjusted_difference_srd),
+                ]
+            ),
+        ).group_by(func.rollup(days.c.member_id))
+    )
+    # The rollup's row for all members has member_id None.
+    row_by_member_id = {row.member_id: row for row in result}
+    totals = ShiftTotals.model_validate(row_by_member_id.pop(None))
+    members = [
+        MemberTotals(
+            member_id=row.member_id,
+            member_name=row.member_name,
+            totals=ShiftTotals.model_validate(row),
+            sunday_hours=row.sunday_hours,
+            overtime_hours=row.overtime,
+            daily_differences=[
+                DailyDifference(date=day, adjusted_difference_srd=difference)
+                for day, difference in zip(row.dates or [], row.differences or [], strict=True)
+            ],
+        )
+        for row in row_by_member_id.values()
+    ]
+    return StaffReportResponse(
+        start_date=date_range.start_date,
+        end_date=date_range.end_date,
+        totals=totals,
+        members=sorted(members, key=lambda member: member.member_name.casefold()),
+    )
+
+
+async def get_own_hours(session: AsyncSession, caller: Caller) -> HoursResponse:
+    return HoursResponse(
+        weeks=await _list_own_hours(session, caller, Period.WEEK),
+        months=await _list_own_hours(session, caller, Period.MONTH),
+    )
+
+
+async def _list_own_hours(
+    session: AsyncSession, caller: Caller, period: Period
+) -> list[PeriodHours]:
+    first_period = get_period_range(period, get_current_date() - OWN_HOURS_HISTORY)
+    start_date = cast(func.date_trunc(literal_column(f"'{period}'"), Shift.work_date), Date)
+    rows = await session.execute(
+        select(
+            start_date.label("start_date"),
+            func.count().label("shift_count"),
+            func.sum(Shift.adjusted_hours).label("hours"),
+        )
+        .where(
+            Shift.member_id == caller.member_id,
+            Shift.clock_out_at.is_not(None),
+            Shift.clock_in_at >= get_day_start(first_period.start_date),
+        )
+        .group_by(start_date)
+        .order_by(start_date.desc())
+    )
+    return [PeriodHours.model_validate(row) for row in rows]

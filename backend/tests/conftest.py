@@ -1,0 +1,62 @@
+"""Tests share one migrated database. Each creates a business of its own, and none is deleted."""
+
+import httpx
+import pytest
+
+from kasklaar.adapters.disk_media_store import DiskMediaStore
+from kasklaar.app import create_app
+from tests.support.api_user import ApiUser
+from tests.support.databases import create_temporary_database, execute_sql, migrate_database
+from tests.support.fakes import InMemoryMailer
+
+JWT_SECRET = "test-secret-of-at-least-32-characters"
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    async with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def mailer():
+    return InMemoryMailer()
+
+
+@pytest.fixture(scope="session")
+async def app(database_url, mailer, tmp_path_factory):
+    app = create_app(
+        database_url=database_url,
+        jwt_secret=JWT_SECRET,
+        mailer=mailer,
+        media_store=DiskMediaStore(tmp_path_factory.mktemp("media")),
+    )
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def client(app, database_url):
+    # All tests share one client address, so its counters would add up across tests.
+    await execute_sql(database_url, "DELETE FROM rate_limit_counters")
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://api") as client:
+        yield client
+
+
+@pytest.fixture
+async def owner(client, mailer):
+    """The owner of a new business with the shop Centrum."""
+    user = await ApiUser.sign_in(client, mailer)
+    return await user.create_business()
+
+
+@pytest.fixture
+async def employee(owner):
+    return await owner.add_member("employee")
+
+
+@pytest.fixture
+async def manager(owner):
+    return await owner.add_member("manager")
