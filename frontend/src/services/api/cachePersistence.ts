@@ -1,0 +1,118 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+
+import { getAccountKey, type KeyValueStorage } from '../storage';
+import { getQueryKeyParams, type OperationId } from './queryKeys';
+
+/** Increase this when a cached response of an older app would break a screen. */
+const CACHE_FORMAT_VERSION = '1';
+
+/** Android gives AsyncStorage 6 MB in all, and the queue must always fit. */
+export const MAX_CACHE_BYTES = 900_000;
+
+/** Clocking in and closing offline need these, so they are the last to be evicted. */
+const ESSENTIAL_OPERATION_IDS: OperationId[] = ['getMe', 'getOpeningFloat'];
+
+/** Reports need a connection, so that nobody shares an outdated total. */
+const UNPERSISTED_OPERATION_IDS: OperationId[] = ['getReport', 'getStaffReport'];
+
+type DehydratedQuery = DehydratedState['queries'][number];
+
+function hasOperationId(query: Query | DehydratedQuery, operationIds: OperationId[]): boolean {
+  return operationIds.some((id) => id === getQueryKeyParams(query.queryKey)._id);
+}
+
+function compareByPriority(first: DehydratedQuery, second: DehydratedQuery): number {
+  const getRank = (query: DehydratedQuery) =>
+    Number(hasOperationId(query, ESSENTIAL_OPERATION_IDS));
+  return getRank(second) - getRank(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+function keepFirstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
+/** Drops later pages and the last error, whose request headers hold the token. */
+function compactQuery(query: DehydratedQuery): DehydratedQuery {
+  const { data } = query.state;
+  const isInfinite = getQueryKeyParams(query.queryKey)._infinite;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: isInfinite ? keepFirstPage(data as InfiniteData<unknown>) : data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      // Anything may have changed while the app was closed.
+      isInvalidated: true,
+    },
+  };
+}
+
+function serializeWithinCap(client: PersistedClient): string {
+  const encoder = new TextEncoder();
+  const queries: DehydratedQuery[] = [];
+  let remainingBytes = MAX_CACHE_BYTES;
+  for (const query of client.clientState.queries.map(compactQuery).sort(compareByPriority)) {
+    const byteCount = encoder.encode(JSON.stringify(query)).length;
+    if (byteCount > remainingBytes) continue;
+    remainingBytes -= byteCount;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export type CachePersistence = {
+  /** Writes the cache now. Later changes are written at most once a second. */
+  saveCache(): Promise<void>;
+  stop(): void;
+  deleteCache(): Promise<void>;
+};
+
+/** Restores the account's cache into `queryClient`, and persists each change until stopped. */
+export async function persistCache(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+  email: string,
+): Promise<CachePersistence> {
+  const createOptions = (throttleTime: number) => ({
+    queryClient,
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      storage,
+      key: getAccountKey(email, 'cache'),
+      serialize: serializeWithinCap,
+      throttleTime,
+    }),
+    dehydrateOptions: {
+      // The default would drop a query whose last refetch failed, as every refetch does offline.
+      shouldDehydrateQuery: (query: Query) =>
+        query.state.data !== undefined && !hasOperationId(query, UNPERSISTED_OPERATION_IDS),
+    },
+  });
+  const throttledOptions = createOptions(1000);
+  const immediateOptions = createOptions(0);
+
+  // The persister deletes a cache that it cannot read; the app then starts without one.
+  await persistQueryClientRestore(throttledOptions).catch(() => undefined);
+
+  return {
+    saveCache: () => persistQueryClientSave(immediateOptions),
+    stop: persistQueryClientSubscribe(throttledOptions),
+    async deleteCache() {
+      // Removing also discards a persister's scheduled write.
+      await Promise.all([
+        throttledOptions.persister.removeClient(),
+        immediateOptions.persister.removeClient(),
+      ]);
+    },
+  };
+}
