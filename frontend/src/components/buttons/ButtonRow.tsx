@@ -1,0 +1,23 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../theme';
+
+/** Lays buttons out side by side, or stacked when the font is enlarged. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  const isStacked = useWindowDimensions().fontScale > 1.3;
+  return (
+    <View style={isStacked ? styles.stack : styles.row}>
+      {Children.map(
+        children,
+        (button) => button && <View style={!isStacked && styles.cell}>{button}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '../../theme';
+import { Button, type ButtonProps } from '../buttons/Button';
+import type { IconName } from '../display/Icon';
+import { IconCircle } from '../display/IconCircle';
+import { Text } from '../display/Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  /** Drops the padding and the vertical centering, for use inside a card. */
+  compact?: boolean;
+}
+
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  compact,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View style={[styles.container, !compact && styles.spacious]}>
+      <IconCircle icon={icon} tone={tone} size="large" />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="onSurfaceVariant" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.gap },
+  spacious: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xl,
+  },
+  message: { maxWidth: '100%' },
+});

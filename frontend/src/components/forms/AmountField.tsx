@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { parseAmount, toggleAmountSign } from '../../domain/money';
+import { useFormat } from '../../hooks/useFormat';
+import { fontFamilies, spacing } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../display/Text';
+import type { FieldProps } from './FieldFrame';
+import { TextInputBox, type ReturnKeyProps } from './TextInputBox';
+
+interface AmountFieldProps<TValues extends FieldValues, TOutput>
+  extends FieldProps<TValues, TOutput>, ReturnKeyProps {
+  /** Adds a +/− button, because some keypads have no minus key. */
+  signed?: boolean;
+  /** The text before the number. */
+  unit?: string;
+  autoFocus?: boolean;
+  editable?: boolean;
+}
+
+/** Holds the typed text. On blur it is reformatted, so that the user sees how it was read. */
+export function AmountField<TValues extends FieldValues, TOutput>({
+  control,
+  name,
+  signed,
+  unit = 'SRD',
+  ...inputProps
+}: AmountFieldProps<TValues, TOutput>): ReactNode {
+  const { t } = useTranslation();
+  const { language, formatAmount } = useFormat();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+
+  function handleBlur(): void {
+    const result = parseAmount(value, language);
+    if (result.ok) onChange(formatAmount(result.cents));
+    onBlur();
+  }
+
+  return (
+    <TextInputBox
+      {...inputProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={handleBlur}
+      errorMessage={fieldState.error?.message}
+      inputMode="decimal"
+      autoComplete="off"
+      style={styles.input}
+      prefix={
+        <Text aria-hidden color="onSurfaceVariant" style={styles.unit}>
+          {unit}
+        </Text>
+      }
+      suffix={
+        signed && (
+          <IconButton
+            icon="plus-minus-variant"
+            color="primary"
+            label={t('common.fields.toggleSign')}
+            onPress={() => onChange(toggleAmountSign(value))}
+            style={styles.signButton}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fontFamilies.bold, fontSize: 20 },
+  unit: { fontSize: 17 },
+  signButton: { marginRight: spacing.xs },
+});

@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+
+import { spacing, type ColorRole } from '../../theme';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorRole;
+  /** An `IconCircle`, `Avatar`, `DateColumn` or thumbnail. */
+  leading?: ReactNode;
+  value?: string;
+  valueColor?: ColorRole;
+  /** A status badge below the value. */
+  badge?: ReactNode;
+  /** Decoration at the end of the row, inside its touch target. */
+  trailing?: ReactNode;
+  /** A separate control at the end of the row, outside its touch target. */
+  action?: ReactNode;
+  chevron?: boolean;
+  /** Strikes through the title and the value. */
+  voided?: boolean;
+  onPress?(): void;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  value,
+  valueColor,
+  badge,
+  trailing,
+  action,
+  chevron,
+  voided,
+  onPress,
+  accessibilityLabel,
+  testID,
+  ...touchableProps
+}: ListRowProps): ReactNode {
+  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const voidedColor = voided ? 'onSurfaceVariant' : undefined;
+
+  const content = (
+    <>
+      {leading}
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && styles.texts}>
+          <Text variant="title" color={voidedColor ?? titleColor} strikethrough={voided}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {value || badge ? (
+          <View style={isStacked ? styles.stackedFigures : styles.figures}>
+            {value ? (
+              <Text variant="title" color={voidedColor ?? valueColor} strikethrough={voided}>
+                {value}
+              </Text>
+            ) : null}
+            {badge}
+          </View>
+        ) : null}
+      </View>
+      {trailing}
+      {chevron && <Icon name="chevron-right" />}
+    </>
+  );
+
+  return (
+    <View style={styles.container} testID={testID}>
+      {onPress ? (
+        <Touchable
+          {...touchableProps}
+          onPress={() => onPress()}
+          aria-label={accessibilityLabel}
+          style={styles.row}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={accessibilityLabel} style={styles.row}>
+          {content}
+        </View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row' },
+  row: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+  },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedBody: { flex: 1, gap: spacing.xs },
+  texts: { flex: 1 },
+  figures: { alignItems: 'flex-end', maxWidth: '58%' },
+  stackedFigures: { alignItems: 'flex-start' },
+  action: { justifyContent: 'center', maxWidth: '45%', paddingRight: spacing.gutter },
+});

@@ -1,0 +1,56 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, shadows, spacing, useAppTheme } from '../../theme';
+import { Divider } from '../display/Divider';
+
+/** A card of rows with a divider between them. */
+export function RowGroup({ children }: PropsWithChildren): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.group, { backgroundColor: colors.surface }]}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider inset={spacing.gutter} />}
+            {row}
+          </Fragment>
+        ))}
+    </View>
+  );
+}
+
+interface GroupedRowProps extends PropsWithChildren {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One slice of a `RowGroup`, for a virtualized list that renders its rows separately. */
+export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: colors.surface },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
+      {!isFirst && <Divider inset={spacing.gutter} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { borderRadius: radii.card, boxShadow: shadows.card, overflow: 'hidden' },
+  row: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    boxShadow: shadows.card,
+  },
+});

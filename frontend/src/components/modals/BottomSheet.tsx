@@ -1,0 +1,74 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, useAppTheme } from '../../theme';
+import { Text } from '../display/Text';
+import { Overlay } from './Overlay';
+
+interface BottomSheetProps extends PropsWithChildren {
+  title: string;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  onDismiss(): void;
+}
+
+const SLIDE_DISTANCE = 120;
+const SLIDE_DURATION_MS = 180;
+
+/** Open while mounted. */
+export function BottomSheet({ title, footer, onDismiss, children }: BottomSheetProps): ReactNode {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
+  }, [offset]);
+
+  return (
+    <Overlay onDismiss={onDismiss} style={styles.overlay}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[
+          styles.sheet,
+          {
+            backgroundColor: colors.surface,
+            maxHeight: windowHeight - insets.top - spacing.lg,
+            paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.gap,
+          },
+          slideStyle,
+        ]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    overflow: 'hidden',
+  },
+  content: { gap: spacing.gap, padding: 20, paddingTop: spacing.lg, paddingBottom: spacing.gap },
+  footer: { gap: spacing.gap, paddingHorizontal: 20 },
+});
