@@ -6,3 +6,6 @@ export const FALLBACK_LANGUAGE: Language = 'nl';
 export function isLanguage(value: unknown): value is Language {
   return LANGUAGES.some((language) => language === value);
 }
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = { nl: 'Nederlands', en: 'English' };

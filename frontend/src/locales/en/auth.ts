@@ -1,1 +1,32 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Cash, hours and expenses.\nAll your shops, no paper.',
+  signIn: {
+    title: 'Sign in',
+    message: 'We e-mail you a 6-digit code.\nNo password needed.',
+    submit: 'Send code',
+  },
+  verify: {
+    title: 'Check your e-mail',
+    message: 'Enter the code sent to\n{{email}}',
+    code: 'Sign-in code',
+    checking: 'Checking the code',
+    paste: 'Paste code',
+    nothingToPaste: 'Copy the 6-digit code from the e-mail first.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Look in your spam folder too.',
+    changeEmail: 'Change e-mail address',
+  },
+  createBusiness: {
+    tagline: 'Two names and you are ready to start.',
+    title: 'Create your business',
+    businessName: 'Business name',
+    shopName: 'First shop',
+    currency: 'All amounts are in Surinamese dollars (SRD).',
+    submit: 'Create business',
+    inviteTitle: 'Do you work for a shop?',
+    inviteMessage: 'Ask the owner to invite {{email}}',
+    checkInvite: 'Check',
+    noInvite: 'There is no invite for this address yet.',
+  },
+  offlineTitle: 'Connect to load your account',
+};

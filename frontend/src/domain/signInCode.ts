@@ -1,0 +1,13 @@
+export const SIGN_IN_CODE_LENGTH = 6;
+
+/** Finds a complete code in copied text, such as "481 207" or a sentence of the e-mail. */
+export function findSignInCode(text: string): string | null {
+  return /\b\d{3}[\s-]?\d{3}\b/.exec(text)?.[0].replace(/\D/g, '') ?? null;
+}
+
+/** Returns the code after an edit. Input that is appended to a complete code replaces it. */
+export function applyCodeInput(previousCode: string, text: string): string {
+  const isAppended = previousCode.length === SIGN_IN_CODE_LENGTH && text.startsWith(previousCode);
+  const input = isAppended ? text.slice(SIGN_IN_CODE_LENGTH) : text;
+  return findSignInCode(input) ?? input.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}

@@ -1,0 +1,62 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useAuth } from '../contexts/AuthContext';
+import { useMe } from '../hooks/useMe';
+import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
+import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { HistoryScreen } from '../screens/employee/HistoryScreen';
+import { ShiftScreen } from '../screens/employee/ShiftScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { AdminTabs } from './AdminTabs';
+import { EmployeeTabs } from './EmployeeTabs';
+import type { RootStackParamList } from './types';
+
+type Access = 'signedOut' | 'loading' | 'noMembership' | 'employee' | 'admin';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function useAccess(): Access {
+  const { session } = useAuth();
+  const { data: me } = useMe();
+  if (!session) return 'signedOut';
+  if (!me) return 'loading';
+  if (!me.member) return 'noMembership';
+  return me.member.role === 'employee' ? 'employee' : 'admin';
+}
+
+// No screen uses `presentation: 'modal'`: on iOS it would cover the sheets, dialogs and toasts.
+export function RootNavigator(): ReactNode {
+  const access = useAccess();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {access === 'signedOut' && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        </Stack.Group>
+      )}
+      {access === 'loading' && (
+        <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
+      )}
+      {access === 'noMembership' && (
+        <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
+      )}
+      {access === 'employee' && <Stack.Screen name="EmployeeTabs" component={EmployeeTabs} />}
+      {access === 'admin' && (
+        <Stack.Group>
+          <Stack.Screen name="AdminTabs" component={AdminTabs} />
+          <Stack.Screen name="MyShift" component={ShiftScreen} />
+          <Stack.Screen name="MyHistory" component={HistoryScreen} />
+        </Stack.Group>
+      )}
+      {(access === 'employee' || access === 'admin') && (
+        <Stack.Group>
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,57 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DateRange } from '../domain/periods';
+
+export type EmployeeTabParamList = {
+  Shift: undefined;
+  History: undefined;
+};
+
+export type AdminTabParamList = {
+  Dashboard: undefined;
+  Shifts: { shopId?: string; memberId?: string; range?: DateRange } | undefined;
+  Expenses: { shopId?: string; range?: DateRange } | undefined;
+  Reports: undefined;
+  Staff: { section?: 'people' | 'shops' } | undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  VerifyCode: { email: string };
+  AccountLoading: undefined;
+  CreateBusiness: undefined;
+  EmployeeTabs: NavigatorScreenParams<EmployeeTabParamList> | undefined;
+  AdminTabs: NavigatorScreenParams<AdminTabParamList> | undefined;
+  Settings: undefined;
+  SyncQueue: undefined;
+  MyShift: undefined;
+  MyHistory: undefined;
+  CloseShift: undefined;
+  ShiftDetail: { shiftId: string; fromReviewQueue?: boolean };
+  /** `photoId` names a photo on the server, `fileName` one that is still on the phone. */
+  PhotoViewer: { title: string } & ({ photoId: string } | { fileName: string });
+  ReviewQueue: undefined;
+  CashBook: { shopId: string };
+  CashMovementForm: { shopId: string; isStartingCash?: boolean };
+  /** `expenseId` edits that expense; `repeatExpenseId` prefills a new one from it. */
+  ExpenseForm: { expenseId?: string; repeatExpenseId?: string; shopId?: string } | undefined;
+  ExpenseDetail: { expenseId: string };
+  /** Without `memberId` the form invites a new member. */
+  MemberForm: { memberId?: string } | undefined;
+  StaffReport: { range?: DateRange; shopId?: string } | undefined;
+  Exports: { range?: DateRange; shopId?: string } | undefined;
+  AuditLog: { entityId?: string } | undefined;
+};
+
+export type RootScreenProps<TName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  TName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, Card, nameSchema, Notice, Text, TextField, useSubmit } from '../../components';
+import { useCreateBusiness } from '../../hooks/useBusiness';
+import { spacing } from '../../theme';
+import { SignOutControl } from '../settings/SignOutControl';
+import { AuthLayout } from './AuthLayout';
+import { InviteCheckCard } from './InviteCheckCard';
+
+const formSchema = z.object({ name: nameSchema, shop_name: nameSchema });
+
+export function CreateBusinessScreen(): ReactNode {
+  const { t } = useTranslation();
+  const createBusiness = useCreateBusiness();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: '', shop_name: '' },
+  });
+  const { onSubmit, isSubmitting, errorMessage } = useSubmit(form, (body) =>
+    createBusiness.mutateAsync({ body }),
+  );
+
+  return (
+    <AuthLayout tagline={t('auth.createBusiness.tagline')}>
+      <Card variant="main" gap={spacing.gutter}>
+        <Text role="heading" variant="heading">
+          {t('auth.createBusiness.title')}
+        </Text>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('auth.createBusiness.businessName')}
+          icon="domain"
+          autoCapitalize="words"
+          onNext={() => form.setFocus('shop_name')}
+        />
+        <TextField
+          control={form.control}
+          name="shop_name"
+          label={t('auth.createBusiness.shopName')}
+          helperText={t('auth.createBusiness.currency')}
+          icon="storefront-outline"
+          autoCapitalize="words"
+          onDone={onSubmit}
+        />
+        {errorMessage && <Notice tone="error" message={errorMessage} />}
+        <Button label={t('auth.createBusiness.submit')} loading={isSubmitting} onPress={onSubmit} />
+      </Card>
+      <InviteCheckCard />
+      <SignOutControl variant="text" />
+    </AuthLayout>
+  );
+}
