@@ -13,7 +13,6 @@
       }
       body {
         overflow: hidden;
-        background: #dde3ea;
       }
       /* A phone's width, also in a desktop window. */
       #root {

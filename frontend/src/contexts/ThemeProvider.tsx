@@ -1,10 +1,17 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from '../theme';
 import { usePreferences } from './PreferencesContext';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const { isDark } = usePreferences();
-  return <PaperProvider theme={isDark ? darkTheme : lightTheme}>{children}</PaperProvider>;
+  const theme = usePreferences().isDark ? darkTheme : lightTheme;
+
+  // The native root view shows through during screen transitions.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }

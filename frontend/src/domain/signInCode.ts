@@ -5,9 +5,10 @@ export function findSignInCode(text: string): string | null {
   return /\b\d{3}[\s-]?\d{3}\b/.exec(text)?.[0].replace(/\D/g, '') ?? null;
 }
 
-/** Returns the code after an edit. Input that is appended to a complete code replaces it. */
+/** Returns the code after an edit. A pasted code, or a digit after the last box, starts over. */
 export function applyCodeInput(previousCode: string, text: string): string {
-  const isAppended = previousCode.length === SIGN_IN_CODE_LENGTH && text.startsWith(previousCode);
-  const input = isAppended ? text.slice(SIGN_IN_CODE_LENGTH) : text;
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const startsOver = previousCode.length === SIGN_IN_CODE_LENGTH || findSignInCode(appendedText);
+  const input = appendedText && startsOver ? appendedText : text;
   return findSignInCode(input) ?? input.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }

@@ -37,7 +37,8 @@ export function SegmentedControl<TValue extends string>({
               bold={isSelected}
               color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              numberOfLines={option.label.includes(' ') ? 2 : 1}
+              adjustsFontSizeToFit
             >
               {option.label}
             </Text>

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   language: 'Language',
   appearance: 'Appearance',
-  appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
   preferenceNotSaved: 'This choice could not be saved. It lasts until you close the app.',
   business: {
     title: 'Business',

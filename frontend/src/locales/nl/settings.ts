@@ -4,7 +4,7 @@ export const settings: typeof english = {
   title: 'Instellingen',
   language: 'Taal',
   appearance: 'Weergave',
-  appearances: { system: 'Automatisch', light: 'Licht', dark: 'Donker' },
+  appearances: { system: 'Systeem', light: 'Licht', dark: 'Donker' },
   preferenceNotSaved: 'Deze keuze kon niet worden opgeslagen en geldt tot u de app sluit.',
   business: {
     title: 'Bedrijf',
