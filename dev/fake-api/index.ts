@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './FakeApiServer';
+export * from './FakeWebSocket';
+export * from './faults';

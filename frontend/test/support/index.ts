@@ -1,0 +1,3 @@
+export * from '../../../dev/fake-api';
+export * from './phone';
+export * from './render';
