@@ -6,6 +6,7 @@ from kasklaar.routers import (
     correction_requests,
     events,
     expenses,
+    exports,
     health,
     me,
     media,
@@ -28,6 +29,7 @@ ROUTERS = [
     expenses.router,
     cash_movements.router,
     reports.router,
+    exports.router,
     audit_entries.router,
     events.router,
 ]
