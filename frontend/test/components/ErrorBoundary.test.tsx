@@ -1,0 +1,27 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ErrorBoundary, Text } from '../../src/components';
+import { en } from '../../src/locales/en';
+import { renderWithProviders } from '../support';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('ErrorBoundary', () => {
+  it('offers a way back after a render error', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const Content = jest.fn();
+    Content.mockImplementation(() => {
+      throw new Error('render failed');
+    });
+    await renderWithProviders(
+      <ErrorBoundary>
+        <Content />
+      </ErrorBoundary>,
+    );
+
+    Content.mockImplementation(() => <Text>Content</Text>);
+    await userEvent.press(screen.getByRole('button', { name: en.common.crash.restart }));
+
+    expect(screen.getByText('Content')).toBeOnTheScreen();
+  });
+});
