@@ -5,9 +5,10 @@ function setEnvironment(nodeEnv: string, apiUrl: string | undefined): void {
   Object.assign(process.env, { NODE_ENV: nodeEnv, EXPO_PUBLIC_API_URL: apiUrl ?? '' });
 }
 
-const { NODE_ENV, EXPO_PUBLIC_API_URL } = process.env;
+const originalNodeEnv = process.env.NODE_ENV;
+const originalApiUrl = process.env.EXPO_PUBLIC_API_URL;
 
-afterEach(() => setEnvironment(NODE_ENV, EXPO_PUBLIC_API_URL));
+afterEach(() => setEnvironment(originalNodeEnv, originalApiUrl));
 
 describe('app config', () => {
   it.each([undefined, 'http://api.example.com', 'api.example.com', 'https://'])(
