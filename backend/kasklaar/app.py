@@ -15,7 +15,7 @@ from kasklaar.limits import MAX_JSON_BODY_BYTES
 from kasklaar.middleware.body_limit_response import BodyLimitResponseMiddleware
 from kasklaar.resources import Resources
 from kasklaar.routers import ROUTERS
-from kasklaar.scheduler import create_scheduler
+from kasklaar.scheduler import Scheduler
 from kasklaar.schemas.common import ErrorResponse
 from kasklaar.services.auth_sessions import load_jwt_key
 from kasklaar.services.event_hub import EventHub
@@ -67,10 +67,10 @@ def create_api() -> FastAPI:
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
     listener = asyncio.create_task(resources.event_hub.listen_forever())
-    scheduler = create_scheduler(resources.database)
+    scheduler = Scheduler(resources.database)
     scheduler.start()
     yield
-    scheduler.shutdown()
+    scheduler.stop()
     listener.cancel()
     await asyncio.wait([listener])
     await resources.database.engine.dispose()

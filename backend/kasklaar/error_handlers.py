@@ -10,12 +10,13 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from kasklaar.errors import ApiError, ErrorCode
 
 MAX_REPORTED_PROBLEM_COUNT = 10
-# SQLSTATE classes: connection, transaction rollback, insufficient resources, shutdown.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+# Connection, read-only server, transaction rollback, insufficient resources, shutdown, I/O.
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "25006", "40", "53", "57", "58")
 
 CODE_BY_HTTP_STATUS = {
     404: ErrorCode.NOT_FOUND,
@@ -36,6 +37,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     app.exception_handler(Exception)(handle_unexpected_error)
     # The mail and media adapters translate their own OSErrors, so the rest are the database's.
     for error_class in (DBAPIError, asyncpg.PostgresError, PoolTimeoutError, OSError):
@@ -63,6 +65,11 @@ async def handle_http_error(_request: Request, error: HTTPException) -> JSONResp
     return build_error_response(error.status_code, code, error.detail, error.headers)
 
 
+async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+    """An interrupted upload is routine on mobile data. Only the request log sees this response."""
+    return build_error_response(400, ErrorCode.VALIDATION_ERROR, "request body is incomplete")
+
+
 async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
     if not _is_transient(error):
         raise error
@@ -75,7 +82,7 @@ async def handle_database_error(_request: Request, error: Exception) -> JSONResp
 def _is_transient(error: Exception) -> bool:
     if not isinstance(error, DBAPIError) or error.connection_invalidated:
         return True
-    return str(getattr(error.orig, "sqlstate", "")).startswith(TRANSIENT_SQLSTATE_CLASSES)
+    return str(getattr(error.orig, "sqlstate", "")).startswith(TRANSIENT_SQLSTATE_PREFIXES)
 
 
 async def handle_unexpected_error(_request: Request, error: Exception) -> JSONResponse:

@@ -3,6 +3,7 @@
 from typing import Annotated, TypeVar
 
 from pydantic import (
+    AfterValidator,
     AnyUrl,
     Field,
     NameEmail,
@@ -14,8 +15,22 @@ from pydantic import (
 from pydantic_settings import BaseSettings
 
 
+def check_database_url(url: PostgresDsn) -> PostgresDsn:
+    if "+" in url.scheme:
+        raise ValueError("expected postgresql://user@host:5432/name, without a driver name")
+    return url
+
+
+def check_media_storage_url(url: AnyUrl) -> AnyUrl:
+    is_directory = url.scheme == "file" and not url.host and url.path != "/"
+    is_bucket = url.scheme == "s3" and url.host and not (url.username or url.port)
+    if not (is_directory or is_bucket):
+        raise ValueError("expected file:///directory or s3://bucket/prefix")
+    return url
+
+
 class DatabaseSettings(BaseSettings):
-    database_url: PostgresDsn
+    database_url: Annotated[PostgresDsn, AfterValidator(check_database_url)]
 
 
 class Settings(DatabaseSettings):
@@ -24,7 +39,7 @@ class Settings(DatabaseSettings):
         AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
     ]
     mail_from: NameEmail
-    media_storage_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["file", "s3"])]
+    media_storage_url: Annotated[AnyUrl, AfterValidator(check_media_storage_url)]
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

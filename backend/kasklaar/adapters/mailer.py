@@ -1,4 +1,6 @@
+import asyncio
 from dataclasses import dataclass
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
 from typing import Protocol
@@ -10,6 +12,7 @@ from pydantic import AnyUrl, NameEmail
 from kasklaar.errors import ErrorCode, ServiceUnavailableError
 
 SMTP_TIMEOUT_SECONDS = 10
+DEFAULT_PORTS = {"smtp": 587, "smtps": 465}
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
 
 
@@ -35,16 +38,16 @@ class SmtpMailer:
         url = self._url
         uses_implicit_tls = url.scheme == "smtps"
         try:
-            await aiosmtplib.send(
-                self._build_message(mail),
-                hostname=str(url.host).strip("[]"),
-                port=url.port,
-                username=unquote(url.username) if url.username else None,
-                password=unquote(url.password) if url.password else None,
-                use_tls=uses_implicit_tls,
-                start_tls=not uses_implicit_tls and url.host not in LOOPBACK_HOSTS,
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    self._build_message(mail),
+                    hostname=str(url.host).strip("[]"),
+                    port=url.port or DEFAULT_PORTS[url.scheme],
+                    username=unquote(url.username) if url.username else None,
+                    password=unquote(url.password) if url.password else None,
+                    use_tls=uses_implicit_tls,
+                    start_tls=not uses_implicit_tls and url.host not in LOOPBACK_HOSTS,
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             raise ServiceUnavailableError(
                 ErrorCode.MAIL_UNAVAILABLE, f"SMTP delivery failed with {type(error).__name__}"
@@ -54,7 +57,8 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = formataddr((self._sender.name, self._sender.email))
         message["To"] = mail.recipient
-        message["Subject"] = mail.subject
+        # Assigning the header would decode a business name such as "=?utf-8?q?a=0ABcc:b?=".
+        message.set_raw("Subject", Header(mail.subject, "utf-8", header_name="Subject").encode())
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self._sender.email.partition("@")[2])
         message.set_content(mail.text)

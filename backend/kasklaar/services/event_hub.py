@@ -6,10 +6,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from uuid import UUID
 
-import asyncpg
 import structlog
 
-from kasklaar.database import CONNECT_TIMEOUT_SECONDS
+from kasklaar.database import CONNECT_TIMEOUT_SECONDS, open_connection
 from kasklaar.services.events import EVENT_CHANNEL, Event
 
 RECONNECT_DELAY_SECONDS = 1
@@ -29,7 +28,9 @@ class EventHub:
 
     @asynccontextmanager
     async def subscribe(self, business_id: UUID) -> AsyncIterator[EventQueue]:
-        await asyncio.wait_for(self._is_listening.wait(), CONNECT_TIMEOUT_SECONDS)
+        async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
+            while not self._is_listening.is_set():
+                await self._is_listening.wait()
         queue = EventQueue()
         self._queues_by_business[business_id].add(queue)
         try:
@@ -43,7 +44,8 @@ class EventHub:
         while True:
             try:
                 await self._listen_until_disconnected()
-            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            except Exception as error:
+                # Whatever the driver raises, this process must not stay without live events.
                 logger.warning("event_listener_disconnected", error_type=type(error).__name__)
             self._is_listening.clear()
             for queues in self._queues_by_business.values():
@@ -52,7 +54,7 @@ class EventHub:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnected(self) -> None:
-        connection = await asyncpg.connect(self._database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        connection = await open_connection(self._database_url, CONNECT_TIMEOUT_SECONDS)
         is_terminated = asyncio.Event()
         connection.add_termination_listener(lambda _connection: is_terminated.set())
         try:
@@ -62,7 +64,7 @@ class EventHub:
                 with suppress(TimeoutError):
                     await asyncio.wait_for(is_terminated.wait(), HEALTH_CHECK_INTERVAL_SECONDS)
                 # Raises on a closed connection, and on one that the network dropped silently.
-                await connection.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
+                await connection.execute("SELECT 1")
         finally:
             connection.terminate()
 
