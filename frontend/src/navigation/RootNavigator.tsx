@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { ScreenBannerContext } from '../components';
 import { useAuth } from '../contexts/AuthContext';
 import { useMe } from '../hooks/useMe';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
@@ -10,8 +11,11 @@ import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { HistoryScreen } from '../screens/employee/HistoryScreen';
 import { ShiftScreen } from '../screens/employee/ShiftScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SyncBanner } from '../screens/sync/SyncBanner';
+import { SyncQueueScreen } from '../screens/sync/SyncQueueScreen';
 import { AdminTabs } from './AdminTabs';
 import { EmployeeTabs } from './EmployeeTabs';
+import { MemberEffects } from './MemberEffects';
 import type { RootStackParamList } from './types';
 
 type Access = 'signedOut' | 'loading' | 'noMembership' | 'employee' | 'admin';
@@ -28,8 +32,7 @@ function useAccess(): Access {
 }
 
 // No screen uses `presentation: 'modal'`: on iOS it would cover the sheets, dialogs and toasts.
-export function RootNavigator(): ReactNode {
-  const access = useAccess();
+function RootStack({ access }: { access: Access }): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {access === 'signedOut' && (
@@ -57,6 +60,20 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       )}
+      {access !== 'signedOut' && (
+        <Stack.Screen name="SyncQueue" component={SyncQueueScreen} navigationKey={access} />
+      )}
     </Stack.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const access = useAccess();
+  const isMember = access === 'employee' || access === 'admin';
+  return (
+    <ScreenBannerContext value={isMember && <SyncBanner />}>
+      <RootStack access={access} />
+      {isMember && <MemberEffects isEmployee={access === 'employee'} />}
+    </ScreenBannerContext>
   );
 }

@@ -1,15 +1,17 @@
 export const sync = {
   title: 'Waiting to be sent',
   banner: {
-    offline: 'You are offline. Work is saved on this phone.',
-    unreachable: 'The server cannot be reached. Work is saved on this phone.',
-    offlineWaiting_one: 'Offline. 1 item is saved on this phone.',
-    offlineWaiting_other: 'Offline. {{count}} items are saved on this phone.',
+    offline_zero: 'No internet. Your work is saved on this phone.',
+    offline_one: 'No internet. 1 item is saved on this phone.',
+    offline_other: 'No internet. {{count}} items are saved on this phone.',
+    unreachable_zero: 'No answer from the server. Your work is saved on this phone.',
+    unreachable_one: 'No answer from the server. 1 item is saved on this phone.',
+    unreachable_other: 'No answer from the server. {{count}} items are saved on this phone.',
     waiting_one: '1 item is waiting to be sent',
     waiting_other: '{{count}} items are waiting to be sent',
     failed_one: '1 item could not be sent',
     failed_other: '{{count}} items could not be sent',
-    hint: 'Opens the list of items to be sent',
+    view: 'View',
   },
   kinds: {
     clock_in: 'Clock-in',
@@ -21,16 +23,18 @@ export const sync = {
   emptyTitle: 'Everything has been sent',
   emptyMessage: 'Work that you do without internet waits here until the server has it.',
   sendNow: 'Send now',
-  sending: 'Sending',
+  sending: 'Sending…',
   uploading: 'Sending photo, {{percentage}}%',
-  attempts_one: 'Tried once',
-  attempts_other: 'Tried {{count}} times',
+  attempts_one: 'Tried once.',
+  attempts_other: 'Tried {{count}} times.',
   waitingForClockIn: 'Waits until the clock-in of this shift has been sent.',
   waitingForConnection: 'No connection to the server yet.',
+  waitingForServer: 'The server cannot take it right now.',
+  waitingForTurn: 'Waits for the items above.',
   sentAfterForceClose:
     'It is sent by itself once an owner or manager has force-closed the open shift.',
   shareAsText: 'Share as text',
-  shareFailed: 'Sharing did not work. Try again.',
+  provisionalDifference: 'Provisional difference',
   unreadable: {
     title: 'Unreadable item',
     message:
@@ -45,12 +49,11 @@ export const sync = {
   },
   toast: {
     synced: 'Everything has been sent',
-    failed: '{{kind}} could not be sent',
+    failed: '{{kind}} not sent. {{reason}}',
   },
   shareText: {
     heading: 'Kasklaar: {{kind}}, not sent',
     clockIn: 'Clocked in',
-    clockOut: 'Clocked out',
     note: 'Note',
   },
   reminder: {

@@ -3,15 +3,17 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   title: 'Nog te versturen',
   banner: {
-    offline: 'U bent offline. Uw werk blijft op deze telefoon bewaard.',
-    unreachable: 'De server is niet bereikbaar. Uw werk blijft op deze telefoon bewaard.',
-    offlineWaiting_one: 'Offline. 1 item is op deze telefoon bewaard.',
-    offlineWaiting_other: 'Offline. {{count}} items zijn op deze telefoon bewaard.',
+    offline_zero: 'Geen internet. Uw werk blijft op deze telefoon bewaard.',
+    offline_one: 'Geen internet. 1 item is op deze telefoon bewaard.',
+    offline_other: 'Geen internet. {{count}} items zijn op deze telefoon bewaard.',
+    unreachable_zero: 'De server antwoordt niet. Uw werk blijft op deze telefoon bewaard.',
+    unreachable_one: 'De server antwoordt niet. 1 item is op deze telefoon bewaard.',
+    unreachable_other: 'De server antwoordt niet. {{count}} items zijn op deze telefoon bewaard.',
     waiting_one: '1 item is nog niet verstuurd',
     waiting_other: '{{count}} items zijn nog niet verstuurd',
     failed_one: '1 item kon niet worden verstuurd',
     failed_other: '{{count}} items konden niet worden verstuurd',
-    hint: 'Opent de lijst met wat nog verstuurd moet worden',
+    view: 'Bekijken',
   },
   kinds: {
     clock_in: 'Inklokken',
@@ -24,16 +26,18 @@ export const sync: typeof english = {
   emptyTitle: 'Alles is verstuurd',
   emptyMessage: 'Wat u zonder internet doet, wacht hier tot de server het heeft.',
   sendNow: 'Nu versturen',
-  sending: 'Wordt verstuurd',
+  sending: 'Wordt verstuurd…',
   uploading: 'Foto versturen, {{percentage}}%',
-  attempts_one: '1 keer geprobeerd',
-  attempts_other: '{{count}} keer geprobeerd',
+  attempts_one: '1 keer geprobeerd.',
+  attempts_other: '{{count}} keer geprobeerd.',
   waitingForClockIn: 'Wacht tot het inklokken van deze shift is verstuurd.',
   waitingForConnection: 'Nog geen verbinding met de server.',
+  waitingForServer: 'De server kan dit nu niet aannemen.',
+  waitingForTurn: 'Wacht op de items hierboven.',
   sentAfterForceClose:
     'Dit wordt vanzelf verstuurd zodra de eigenaar of een manager de open shift heeft afgesloten.',
   shareAsText: 'Delen als tekst',
-  shareFailed: 'Delen is niet gelukt. Probeer het opnieuw.',
+  provisionalDifference: 'Voorlopig kasverschil',
   unreadable: {
     title: 'Onleesbaar item',
     message:
@@ -48,12 +52,11 @@ export const sync: typeof english = {
   },
   toast: {
     synced: 'Alles is verstuurd',
-    failed: '{{kind}}: niet verstuurd',
+    failed: '{{kind}}: niet verstuurd. {{reason}}',
   },
   shareText: {
     heading: 'Kasklaar: {{kind}}, niet verstuurd',
     clockIn: 'Ingeklokt',
-    clockOut: 'Uitgeklokt',
     note: 'Notitie',
   },
   reminder: {

@@ -166,6 +166,7 @@ export class SyncQueue {
         this.activity.setValue({ operationId, uploadFraction }),
       );
       if (this.isStopped) return;
+      this.activity.setValue({ operationId, uploadFraction: null });
       await this.updateOperation(operationId, { photo: { ...photo, photoId } });
     }
 

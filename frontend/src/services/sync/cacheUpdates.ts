@@ -4,6 +4,7 @@ import { parseDecimal, serializeDecimal } from '../../domain/money';
 import { getMeOptions, getOpeningFloatOptions, type ShiftResponse } from '../api';
 import { isAffectedByAny } from '../api/invalidation';
 import { createOperationKey, getQueryKeyParams, type OperationId } from '../api/queryKeys';
+import { updateCashBook } from './cashBookUpdates';
 import { applyTillEvent, EMPTY_FLOAT, getRecordTillEvent } from './openingFloat';
 import type { SyncedRecord } from './transport';
 
@@ -97,4 +98,5 @@ export async function writeRecordToCache(
   if (syncedRecord.entity === 'shift') updateOpenShift(queryClient, syncedRecord.record);
   updateOpeningFloat(queryClient, syncedRecord);
   updateLists(queryClient, syncedRecord);
+  updateCashBook(queryClient, syncedRecord);
 }
