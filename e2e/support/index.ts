@@ -1,0 +1,10 @@
+export { expect } from '@playwright/test';
+
+export * as api from '../../frontend/src/services/api/generated';
+export { ApiUser } from './ApiUser';
+export { createEmail, listMails, readSignInCode } from './devRoutes';
+export { test } from './fixtures';
+export { abortRequests, failRequests, goOffline, goOnline, holdRequests } from './network';
+export { createLongValueBusiness, scene, signInDemoUser } from './scenes';
+export { VIEWPORTS } from './settings';
+export { getDateDaysAgo, getTimeHoursAgo } from './time';

@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+export const BACKEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'backend');
+export const FRONTEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'frontend');
+export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
+
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+/** Expo CLI then needs no internet and downloads no debugger. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+/** For the modules of dev/server, which run from the root directory. */
+export const PYTHON_ENVIRONMENT = {
+  DATABASE_URL: process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/kasklaar_dev',
+  PYTHONPATH: BACKEND_DIRECTORY,
+};
+
+export function exitWithError(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+export function requirePythonPath(): string {
+  const binaryDirectory = path.join(BACKEND_DIRECTORY, '.venv/bin');
+  if (!existsSync(path.join(binaryDirectory, 'uvicorn'))) {
+    exitWithError("The server's packages are missing: run `poetry -C backend install`.");
+  }
+  return path.join(binaryDirectory, 'python');
+}
