@@ -9,6 +9,7 @@ from kasklaar.domain.enums import ShiftStatus
 
 ZERO = Decimal("0.00")
 COINS_DENOMINATION = 0
+MAX_SHIFT_DURATION = timedelta(hours=24)
 
 MICROSECOND = timedelta(microseconds=1)
 MICROSECONDS_PER_HOUR = 3_600_000_000

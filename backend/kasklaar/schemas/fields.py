@@ -45,6 +45,10 @@ def collapse_whitespace(value: object) -> object:
     return " ".join(value.split()) if isinstance(value, str) else value
 
 
+def convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
 def replace_blank_with_none(value: str | None) -> str | None:
     return value or None
 
@@ -79,5 +83,6 @@ Reason = Annotated[Text, StringConstraints(min_length=1)]
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(convert_to_utc),
 ]
 CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), lt=date(3000, 1, 1))]

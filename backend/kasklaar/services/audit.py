@@ -104,7 +104,7 @@ async def write_audit_entry(
     session.add(
         AuditEntry(
             business_id=caller.business_id,
-            shop_ids=_get_shop_ids(record),
+            shop_ids=list({*_get_shop_ids(record), *_get_snapshot_shop_ids(before or {})}),
             entity=ENTITY_BY_MODEL[type(record)],
             entity_id=record.id,
             action=action,
@@ -127,6 +127,25 @@ def _get_shop_ids(record: AuditedRecord) -> list[UUID]:
             return [record.shop_id]
 
 
+def _get_snapshot_shop_ids(snapshot: Snapshot) -> list[UUID]:
+    shop_ids = snapshot.get("shop_ids")
+    if isinstance(shop_ids, list):
+        return [UUID(shop_id) for shop_id in shop_ids]
+    shop_id = snapshot.get("shop_id")
+    return [UUID(shop_id)] if isinstance(shop_id, str) else []
+
+
+def _hide_other_shops(caller: Caller, snapshot: Snapshot) -> Snapshot:
+    visible_ids = [
+        str(shop_id) for shop_id in _get_snapshot_shop_ids(snapshot) if caller.has_shop(shop_id)
+    ]
+    if "shop_ids" in snapshot:
+        return {**snapshot, "shop_ids": visible_ids}
+    if "shop_id" in snapshot and not visible_ids:
+        return {**snapshot, "shop_id": None}
+    return snapshot
+
+
 async def list_audit_entries(
     session: AsyncSession, caller: Caller, query: AuditEntryQuery
 ) -> AuditEntryPage:
@@ -134,4 +153,8 @@ async def list_audit_entries(
     statement = select_visible(caller, AuditEntry).filter_by(**filters)
     rows = await session.scalars(AUDIT_KEYSET.select_page(statement, query))
     entries, next_cursor = AUDIT_KEYSET.split_page(rows.all(), query)
-    return AuditEntryPage(items=entries, next_cursor=next_cursor)
+    page = AuditEntryPage(items=entries, next_cursor=next_cursor)
+    for entry in page.items:
+        entry.before = entry.before and _hide_other_shops(caller, entry.before)
+        entry.after = _hide_other_shops(caller, entry.after)
+    return page

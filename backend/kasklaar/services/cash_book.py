@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.models import CashMovement, Shift, Shop
 from kasklaar.schemas.common import PageQuery
 from kasklaar.schemas.till import CashBookEntry, CashBookPage
-from kasklaar.services.opening_float import calculate_opening_float
+from kasklaar.services.opening_float import MIN_UUID, calculate_opening_float
 from kasklaar.services.pagination import Keyset
 from kasklaar.services.scope import Caller, get_visible
 
@@ -68,7 +68,9 @@ async def get_cash_book(
 
 
 async def _calculate_amount_before(session: AsyncSession, movement: CashMovement) -> Decimal:
-    opening_float = await calculate_opening_float(session, movement.shop_id, movement.occurred_at)
+    opening_float = await calculate_opening_float(
+        session, movement.shop_id, movement.occurred_at, MIN_UUID
+    )
     # The float includes every movement at that instant, also this one and those sorted after it.
     return opening_float.opening_float_srd - sum(
         part.signed_amount_srd

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction, MovementType, ReconciliationCause, Role
 from kasklaar.domain.request_clock import RequestClock
 from kasklaar.errors import ConflictError, ErrorCode, RuleViolationError
-from kasklaar.models import CashMovement, Shift, Shop
+from kasklaar.models import CashMovement, Shop
 from kasklaar.schemas.cash_movement import (
     CashMovementCreate,
     CashMovementPage,
@@ -18,11 +18,14 @@ from kasklaar.schemas.cash_movement import (
 from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.events import publish_change
 from kasklaar.services.locks import get_with_shop_lock, lock_record_creation, lock_shops
-from kasklaar.services.opening_float import find_next_counted_shift
+from kasklaar.services.movement_rules import (
+    reject_void_of_own_float,
+    requires_confirmation,
+    resolve_time_in_own_shift,
+)
 from kasklaar.services.pagination import Keyset
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.scope import Caller, get_visible, reject_self_approval, select_visible
-from kasklaar.services.shift_opening import find_open_shift
 
 MOVEMENT_KEYSET = Keyset(CashMovement.occurred_at, CashMovement.id)
 
@@ -59,38 +62,39 @@ async def create_cash_movement(
     if stored_movement is not None:
         return CashMovementResponse.model_validate(stored_movement)
 
-    await get_visible(session, caller, Shop, request.shop_id)
-    await lock_shops(session, request.shop_id)
     movement_time = clock.resolve_time(
         "occurred_at", request.occurred_at, is_entered=request.is_time_entered
     )
+    occurred_at = movement_time.value
+    # The own shift suffices, so a queued movement arrives also after the shop was unassigned.
+    if caller.role == Role.EMPLOYEE or not caller.has_shop(request.shop_id):
+        occurred_at = await resolve_time_in_own_shift(session, caller, request.shop_id, occurred_at)
+    else:
+        await get_visible(session, caller, Shop, request.shop_id)
+    await lock_shops(session, request.shop_id)
     movement = CashMovement(
         shop_id=request.shop_id,
         client_id=request.client_id,
         movement_type=MovementType(request.movement_type),
         amount_srd=request.amount_srd,
         note=request.note,
-        occurred_at=movement_time.value,
+        occurred_at=occurred_at,
         needs_confirmation=movement_time.is_replaced,
     )
-    if caller.role == Role.EMPLOYEE:
-        await _check_during_own_shift(session, caller, movement)
     await add_movement(session, caller, movement)
     await reconcile_next_count(
         session, ReconciliationCause.LATE_MOVEMENT, movement.shop_id, movement.occurred_at
     )
-    return await get_cash_movement(session, caller, movement.id)
+    await session.refresh(movement)
+    return CashMovementResponse.model_validate(movement)
 
 
 async def add_movement(session: AsyncSession, caller: Caller, movement: CashMovement) -> None:
     """Store `movement` in the caller's name. Call with its shop locked, and reconcile after."""
     movement.business_id = caller.business_id
     movement.created_by = caller.member_id
-    movement.needs_confirmation = (
-        movement.needs_confirmation
-        or caller.role == Role.EMPLOYEE
-        or (caller.role == Role.MANAGER and await _changes_own_float(session, caller, movement))
-    )
+    if not movement.needs_confirmation:
+        movement.needs_confirmation = await requires_confirmation(session, caller, movement)
     session.add(movement)
     await session.flush()
     await publish_change(session, movement, "created")
@@ -114,10 +118,7 @@ async def void_cash_movement(
             f"movement_id={movement.id} is voided through expense_id={movement.expense_id}",
         )
     _reject_voided(movement)
-    # Voiding adjusts the count that follows, which a manager may not do to their own.
-    next_shift = await find_next_counted_shift(session, movement.shop_id, movement.occurred_at)
-    if next_shift is not None:
-        reject_self_approval(caller, next_shift.member_id)
+    await reject_void_of_own_float(session, caller, movement)
     before = take_snapshot(movement)
     await mark_movement_voided(session, movement, reason)
     await write_audit_entry(session, caller, movement, AuditAction.VOID, before)
@@ -145,30 +146,3 @@ async def confirm_cash_movement(
 def _reject_voided(movement: CashMovement) -> None:
     if movement.voided:
         raise ConflictError(ErrorCode.ALREADY_VOIDED, f"movement_id={movement.id} is voided")
-
-
-async def _check_during_own_shift(
-    session: AsyncSession, caller: Caller, movement: CashMovement
-) -> None:
-    # A count after a force-close shows that the member was still at the till until then.
-    end_time = func.greatest(Shift.clock_out_at, Shift.counted_at)
-    own_shift = exists().where(
-        Shift.member_id == caller.member_id,
-        Shift.shop_id == movement.shop_id,
-        Shift.clock_in_at <= movement.occurred_at,
-        Shift.clock_out_at.is_(None) | (end_time >= movement.occurred_at),
-    )
-    if not await session.scalar(select(own_shift)):
-        raise RuleViolationError(
-            ErrorCode.MOVEMENT_OUTSIDE_SHIFT,
-            f"the caller had no shift at shop_id={movement.shop_id} at "
-            f"occurred_at={movement.occurred_at.isoformat()}",
-        )
-
-
-async def _changes_own_float(session: AsyncSession, caller: Caller, movement: CashMovement) -> bool:
-    next_shift = await find_next_counted_shift(session, movement.shop_id, movement.occurred_at)
-    if next_shift is not None:
-        return next_shift.member_id == caller.member_id
-    open_shift = await find_open_shift(session, caller)
-    return open_shift is not None and open_shift.shop_id == movement.shop_id

@@ -7,6 +7,7 @@ from kasklaar.domain.enums import MovementType, ReconciliationCause
 from kasklaar.models import CashMovement, Expense
 from kasklaar.services.cash_movements import add_movement, mark_movement_voided
 from kasklaar.services.locks import lock_shops
+from kasklaar.services.movement_rules import reject_void_of_own_float
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.scope import Caller
 
@@ -38,11 +39,14 @@ async def update_expense_movement(session: AsyncSession, caller: Caller, expense
 
     movements = [movement for movement in (old_movement, new_movement) if movement is not None]
     await lock_shops(session, *(movement.shop_id for movement in movements))
-    if old_movement is not None:
-        reason = expense.void_reason or EDITED_EXPENSE_VOID_REASON
-        await mark_movement_voided(session, old_movement, reason)
     if new_movement is not None:
         await add_movement(session, caller, new_movement)
+    if old_movement is not None:
+        # A replacement that awaits confirmation already brings the change to another's attention.
+        if new_movement is None or not new_movement.needs_confirmation:
+            await reject_void_of_own_float(session, caller, old_movement)
+        reason = expense.void_reason or EDITED_EXPENSE_VOID_REASON
+        await mark_movement_voided(session, old_movement, reason)
     # Reconciling after both changes gives an affected shift one adjustment instead of two.
     cause = (
         ReconciliationCause.VOIDED_MOVEMENT

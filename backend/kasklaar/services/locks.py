@@ -1,8 +1,7 @@
 """Locks that last until the transaction ends.
 
 To rule out deadlocks, a transaction takes them in this order: the caller's creation lock, an
-expense, shops
-by id, the business, an account.
+expense, shops by id, the business. A change of members takes the member list, then an account.
 """
 
 from typing import TypeVar
@@ -19,7 +18,16 @@ ShopRecordT = TypeVar("ShopRecordT", Shift, CashMovement, CorrectionRequest)
 
 async def lock_record_creation(session: AsyncSession, caller: Caller) -> None:
     """Serialize one member's new records, so that a repeated `client_id` finds the first."""
-    lock_key = int.from_bytes(caller.member_id.bytes[:8], signed=True)
+    await _take_advisory_lock(session, caller.member_id)
+
+
+async def lock_member_list(session: AsyncSession, caller: Caller) -> None:
+    """Serialize changes to members. Closes do not wait for it, so it can span sending a mail."""
+    await _take_advisory_lock(session, caller.business_id)
+
+
+async def _take_advisory_lock(session: AsyncSession, record_id: UUID) -> None:
+    lock_key = int.from_bytes(record_id.bytes[:8], signed=True)
     await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 

@@ -45,7 +45,7 @@ async def resolve_shop_ids(
 
 
 async def check_owner_remains(session: AsyncSession, member: Member) -> None:
-    """Call with the business locked, before `member` stops being an active owner."""
+    """Call with the member list locked, before `member` stops being an active owner."""
     if member.role != Role.OWNER or member.status != MemberStatus.ACTIVE:
         return
     other_members = exists().where(Member.business_id == member.business_id, Member.id != member.id)

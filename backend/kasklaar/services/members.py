@@ -17,7 +17,7 @@ from kasklaar.schemas.member import (
 )
 from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.invites import has_active_membership, publish_member_event, send_invite
-from kasklaar.services.locks import lock_account, lock_business
+from kasklaar.services.locks import lock_account, lock_member_list
 from kasklaar.services.member_rules import (
     check_may_manage_role,
     check_may_update,
@@ -52,7 +52,7 @@ async def invite_member(
         raise RuleViolationError(
             ErrorCode.VALIDATION_ERROR, "shop_ids is empty; a manager invites into their shops"
         )
-    await lock_business(session, caller)
+    await lock_member_list(session, caller)
     member = await _find_by_email(session, caller, request.email)
     if member is None:
         member = Member(business_id=caller.business_id, email=request.email)
@@ -73,7 +73,7 @@ async def invite_member(
 async def update_member(
     session: AsyncSession, mailer: Mailer, caller: Caller, member_id: UUID, request: MemberUpdate
 ) -> MemberResponse:
-    await lock_business(session, caller)
+    await lock_member_list(session, caller)
     member = await get_visible(session, caller, Member, member_id)
     check_may_update(caller, member, request)
     if request.status == "deactivated" or request.role not in (None, Role.OWNER):
@@ -114,7 +114,7 @@ async def resend_invite(
 
 
 async def leave_business(session: AsyncSession, caller: Caller) -> None:
-    await lock_business(session, caller)
+    await lock_member_list(session, caller)
     member = await get_visible(session, caller, Member, caller.member_id)
     await check_owner_remains(session, member)
     before = take_snapshot(member)
@@ -144,6 +144,11 @@ async def _change_email(session: AsyncSession, caller: Caller, member: Member, e
     if member.auth_user_id is not None:
         raise ConflictError(
             ErrorCode.INVITE_NOT_PENDING, f"email is fixed: member_id={member.id} has signed in"
+        )
+    if not all(caller.has_shop(shop_id) for shop_id in member.shop_ids):
+        raise RuleViolationError(
+            ErrorCode.SHOP_NOT_ASSIGNED,
+            f"email is fixed: member_id={member.id} is invited to a shop outside the caller's",
         )
     if await _find_by_email(session, caller, email) is not None:
         raise _build_duplicate_error()

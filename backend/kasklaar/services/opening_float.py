@@ -18,10 +18,11 @@ from kasklaar.services.scope import Caller, get_visible
 
 COUNT_ORDER = tuple_(Shift.counted_at, Shift.client_id)
 MIN_UUID = UUID(int=0)
+MAX_UUID = UUID(int=2**128 - 1)
 
 
 async def find_previous_count(
-    session: AsyncSession, shop_id: UUID, before_time: datetime, before_client_id: UUID = MIN_UUID
+    session: AsyncSession, shop_id: UUID, before_time: datetime, before_client_id: UUID
 ) -> PreviousCount | None:
     result = await session.execute(
         select(Shift.counted_at, Shift.counted_cash_srd)
@@ -50,9 +51,12 @@ async def find_next_counted_shift(
 
 
 async def calculate_opening_float(
-    session: AsyncSession, shop_id: UUID, counted_at: datetime, client_id: UUID = MIN_UUID
+    session: AsyncSession, shop_id: UUID, counted_at: datetime, client_id: UUID = MAX_UUID
 ) -> OpeningFloatResponse:
-    """Return the float of a count at `counted_at` by the shift with `client_id`."""
+    """Return the float of a count at `counted_at` by the shift with `client_id`.
+
+    Without `client_id`, the count comes after every other count at that instant.
+    """
     previous_count = await find_previous_count(session, shop_id, counted_at, client_id)
     statement = (
         select(
@@ -100,7 +104,12 @@ async def has_uncounted_shift(
 async def get_current_opening_float(
     session: AsyncSession, caller: Caller, shop_id: UUID
 ) -> OpeningFloatResponse:
-    await get_visible(session, caller, Shop, shop_id)
+    # A member who is unassigned during a shift still needs the float to close it.
+    own_open_shift = exists().where(
+        Shift.member_id == caller.member_id, Shift.shop_id == shop_id, Shift.clock_out_at.is_(None)
+    )
+    if caller.has_shop(shop_id) or not await session.scalar(select(own_open_shift)):
+        await get_visible(session, caller, Shop, shop_id)
     now = get_current_time()
     opening_float = await calculate_opening_float(session, shop_id, now)
     opening_float.follows_uncounted_shift = await has_uncounted_shift(

@@ -1,16 +1,17 @@
 """The two ways in which a shift ends: the member's close and an administrator's force-close."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasklaar.domain.enums import AuditAction, ReconciliationCause, ShiftStatus
+from kasklaar.domain.enums import AuditAction, ReconciliationCause, Role, ShiftStatus
 from kasklaar.domain.request_clock import RequestClock
 from kasklaar.domain.shift_totals import (
     COINS_DENOMINATION,
+    MAX_SHIFT_DURATION,
     calculate_cash_totals,
     calculate_hours,
     calculate_labor_cost,
@@ -27,13 +28,12 @@ from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.auth_sessions import Identity
 from kasklaar.services.events import publish_change
 from kasklaar.services.locks import get_with_shop_lock
+from kasklaar.services.movement_rules import require_confirmation_of_own_movements
 from kasklaar.services.opening_float import calculate_opening_float
 from kasklaar.services.photos import check_own_photo
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.scope import Caller, reject_self_approval
 from kasklaar.services.shifts import get_shift_detail
-
-MAX_SHIFT_DURATION = timedelta(hours=24)
 
 
 async def close_shift(
@@ -58,6 +58,8 @@ async def close_shift(
     opening_float = await calculate_opening_float(
         session, shift.shop_id, count_time.value, shift.client_id
     )
+    if identity.caller is not None and identity.caller.role == Role.MANAGER:
+        await require_confirmation_of_own_movements(session, shift, opening_float)
     slip_number, tolerance_srd = await _allocate_slip_number(session, shift.business_id)
     if not shift.force_closed:
         await _set_clock_out(session, shift, count_time.value)
