@@ -1,13 +1,17 @@
 """Tests share one migrated database. Each creates a business of its own, and none is deleted."""
 
+from dataclasses import replace
+
 import httpx
 import pytest
+import time_machine
 
 from kasklaar.adapters.disk_media_store import DiskMediaStore
 from kasklaar.app import create_app
 from tests.support.api_user import ApiUser
 from tests.support.databases import create_temporary_database, execute_sql, migrate_database
 from tests.support.fakes import InMemoryMailer
+from tests.support.times import CURRENT_TIME
 
 JWT_SECRET = "test-secret-of-at-least-32-characters"
 
@@ -60,3 +64,28 @@ async def employee(owner):
 @pytest.fixture
 async def manager(owner):
     return await owner.add_member("manager")
+
+
+@pytest.fixture
+async def other_shop_id(owner):
+    """A second shop, Noord, to which `employee` and `manager` are not assigned."""
+    return (await owner.submit("/shops", name="Noord"))["id"]
+
+
+@pytest.fixture
+def inject_mailer(app):
+    """Replace the application's mailer until the test ends."""
+    resources = app.state.resources
+
+    def set_mailer(mailer):
+        app.state.resources = replace(resources, mailer=mailer)
+
+    yield set_mailer
+    app.state.resources = resources
+
+
+@pytest.fixture
+def clock():
+    """Start the server's clock at CURRENT_TIME. It keeps running."""
+    with time_machine.travel(CURRENT_TIME.timestamp()) as traveller:
+        yield traveller
