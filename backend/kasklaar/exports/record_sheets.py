@@ -101,6 +101,7 @@ SHIFT_SHEET = RecordSheet(
         Field("photo", CellType.TEXT, 28, read_sheet_file_name),
         build_text_field("note", "note", 40),
     ],
+    printed_page_width=2,
 )
 
 

@@ -28,6 +28,7 @@ class RecordSheet:
     select_rows: Callable[[Document], AnySelect]
     fields: list[Field]
     is_voided: Callable[[AnyRow], bool] = lambda _row: False
+    printed_page_width: int = 1
 
 
 def read_column(name: str) -> ValueReader:

@@ -48,23 +48,24 @@ ROW_FORMATS: dict[RowStyle, dict[str, object]] = {
     RowStyle.VOIDED: {"font_color": "#53636F", "font_strikeout": True},
     RowStyle.TOTAL: {"bold": True, "bg_color": "#DCECFA"},
 }
-HEADER_FORMAT = {
+HEADER_FORMAT: dict[str, object] = {
     "bold": True,
     "font_color": "#FFFFFF",
     "bg_color": "#0071AE",
     "text_wrap": True,
     "valign": "top",
-    "align": "center",
 }
 
 
 class SheetWriter:
-    def __init__(self, workbook: Workbook, document: Document, title_key: str) -> None:
+    def __init__(
+        self, workbook: Workbook, document: Document, title_key: str, printed_page_width: int = 1
+    ) -> None:
         self._workbook = workbook
         self._sheet = workbook.add_worksheet(document.translate(title_key))
         self._sheet.set_landscape()
         self._sheet.set_paper(A4_PAPER)
-        self._sheet.fit_to_pages(1, 0)
+        self._sheet.fit_to_pages(printed_page_width, 0)
         self._sheet.set_footer(f"&L{document.describe_generation()}&C&A&R&P / &N")
         self._columns: Sequence[Column] = []
         self._row_index = 0
@@ -76,23 +77,26 @@ class SheetWriter:
 
     def write_line(self, text: str = "", *, is_title: bool = False) -> None:
         font = {"bold": True, "font_size": 16} if is_title else {"font_color": "#53636F"}
-        self._write_text(0, text, self._workbook.add_format(font))
+        self._sheet.write_string(self._row_index, 0, text, self._workbook.add_format(font))
         self._row_index += 1
 
     def write_header(self, columns: Sequence[Column]) -> None:
         self._columns = columns
         self._sheet.set_row(self._row_index, HEADER_HEIGHT)
-        header_format = self._workbook.add_format(HEADER_FORMAT)
         for index, column in enumerate(columns):
+            alignment = "left" if column.cell_type == CellType.TEXT else "right"
+            header_format = self._workbook.add_format(
+                HEADER_FORMAT | CELL_FORMATS[column.cell_type] | {"align": alignment}
+            )
             self._sheet.set_column(index, index, column.width)
-            self._write_text(index, column.label, header_format)
+            self._sheet.write_string(self._row_index, index, column.label, header_format)
         self._row_index += 1
 
     def write_row(self, values: Sequence[CellValue], style: RowStyle = RowStyle.PLAIN) -> None:
         for index, (column, value) in enumerate(zip(self._columns, values, strict=True)):
             cell_format = self._formats[style, column.cell_type]
             if isinstance(value, str):
-                self._write_text(index, value, cell_format)
+                self._sheet.write_string(self._row_index, index, value, cell_format)
             elif isinstance(value, datetime):
                 local_time = convert_to_local_time(value).replace(tzinfo=None, microsecond=0)
                 self._sheet.write_datetime(self._row_index, index, local_time, cell_format)
@@ -107,11 +111,3 @@ class SheetWriter:
         self._sheet.freeze_panes(1, 0)
         self._sheet.repeat_rows(0)
         self._sheet.autofilter(0, 0, self._row_index - 1, len(self._columns) - 1)
-
-    def _write_text(self, column_index: int, text: str, cell_format: object) -> None:
-        if text.startswith("<r>"):
-            # XlsxWriter copies such a string into the file as XML, but escapes rich text fragments.
-            fragments = text[0], text[1], text[2:]
-            self._sheet.write_rich_string(self._row_index, column_index, *fragments, cell_format)
-        else:
-            self._sheet.write_string(self._row_index, column_index, text, cell_format)

@@ -19,21 +19,21 @@ from kasklaar.schemas.report import MemberTotals, ShiftTotals
 from kasklaar.services.staff_report import get_staff_report
 
 SHIFT_COLUMNS = [
-    ("date", 24, "LEFT"),
-    ("shop", 32, "LEFT"),
+    ("date", 29, "LEFT"),
+    ("shop", 27, "LEFT"),
     ("clock_in", 17, "RIGHT"),
     ("clock_out", 19, "RIGHT"),
     ("adjustment", 20, "RIGHT"),
-    ("hours", 16, "RIGHT"),
-    ("wage", 21, "RIGHT"),
+    ("hours", 15, "RIGHT"),
+    ("wage", 22, "RIGHT"),
     ("labor_cost", 23, "RIGHT"),
     ("difference", 23, "RIGHT"),
 ]
 ADJUSTMENT_COLUMNS = [
-    ("date", 24, "LEFT"),
+    ("date", 29, "LEFT"),
     ("type", 22, "LEFT"),
     ("adjustment", 30, "RIGHT"),
-    ("reason", 119, "LEFT"),
+    ("reason", 114, "LEFT"),
 ]
 SWAP_SEPARATORS = str.maketrans(",.", ".,")
 

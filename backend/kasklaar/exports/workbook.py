@@ -47,7 +47,7 @@ async def write_workbook(document: Document, path: Path, session: AsyncSession) 
         workbook.set_properties({"title": f"{document.business_name} {document.describe_period()}"})
         await _write_summary(session, document, SheetWriter(workbook, document, "summary"))
         for sheet in (SHIFT_SHEET, ADJUSTMENT_SHEET, EXPENSE_SHEET, MOVEMENT_SHEET):
-            writer = SheetWriter(workbook, document, sheet.title_key)
+            writer = SheetWriter(workbook, document, sheet.title_key, sheet.printed_page_width)
             await _write_records(session, document, sheet, writer)
         await _write_hours(session, document, SheetWriter(workbook, document, "hours_per_employee"))
 
