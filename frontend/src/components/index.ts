@@ -4,6 +4,8 @@ export * from './buttons/Fab';
 export * from './buttons/IconButton';
 export * from './buttons/LinkButton';
 export * from './buttons/Touchable';
+export * from './charts/BarChart';
+export * from './charts/DifferenceChart';
 export * from './display/Card';
 export * from './display/Divider';
 export * from './display/FigureRow';

@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   addWeeks,
+  differenceInCalendarDays,
   endOfISOWeek,
   endOfMonth,
   format,
@@ -93,6 +94,10 @@ export function addPeriods(period: Period, date: IsoDate, count: number): IsoDat
 export function getPresetRange(preset: DateRangePreset, today: IsoDate = getToday()): DateRange {
   const { period, offset } = PRESET_PERIODS[preset];
   return getPeriodRange(period, addPeriods(period, today, offset));
+}
+
+export function countDays(range: DateRange): number {
+  return differenceInCalendarDays(parseISO(range.endDate), parseISO(range.startDate)) + 1;
 }
 
 export function isSameRange(first: DateRange, second: DateRange): boolean {

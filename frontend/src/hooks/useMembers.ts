@@ -1,7 +1,13 @@
 import { useEffect, useMemo } from 'react';
 
-import { listMembersInfiniteOptions } from '../services/api';
+import {
+  inviteMemberMutation,
+  listMembersInfiniteOptions,
+  resendInviteMutation,
+  updateMemberMutation,
+} from '../services/api';
 import type { MemberPage, MemberResponse } from '../services/api';
+import { useApiMutation } from './useApiMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const MAX_PAGE_SIZE = 200;
@@ -24,4 +30,16 @@ export function useMembers(): {
     [items],
   );
   return { query, members };
+}
+
+export function useInviteMember() {
+  return useApiMutation(inviteMemberMutation(), ['member']);
+}
+
+export function useUpdateMember() {
+  return useApiMutation(updateMemberMutation(), ['member']);
+}
+
+export function useResendInvite() {
+  return useApiMutation(resendInviteMutation(), []);
 }

@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { ScreenBannerContext } from '../components';
 import { useAuth } from '../contexts/AuthContext';
 import { useMe } from '../hooks/useMe';
+import { MemberFormScreen } from '../screens/admin/staff/MemberFormScreen';
+import { StaffReportScreen } from '../screens/admin/staffReport/StaffReportScreen';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { HistoryScreen } from '../screens/employee/HistoryScreen';
 import { ShiftScreen } from '../screens/employee/ShiftScreen';
+import { ExportsScreen } from '../screens/exports/ExportsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncBanner } from '../screens/sync/SyncBanner';
 import { SyncQueueScreen } from '../screens/sync/SyncQueueScreen';
@@ -51,12 +54,15 @@ function RootStack({ access }: { access: Access }): ReactNode {
       {access === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="AdminTabs" component={AdminTabs} />
+          <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+          <Stack.Screen name="StaffReport" component={StaffReportScreen} />
           <Stack.Screen name="MyShift" component={ShiftScreen} />
           <Stack.Screen name="MyHistory" component={HistoryScreen} />
         </Stack.Group>
       )}
       {(access === 'employee' || access === 'admin') && (
         <Stack.Group>
+          <Stack.Screen name="Exports" component={ExportsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       )}

@@ -40,7 +40,7 @@ export type RootStackParamList = {
   /** Without `memberId` the form invites a new member. */
   MemberForm: { memberId?: string } | undefined;
   StaffReport: { range?: DateRange; shopId?: string } | undefined;
-  Exports: { range?: DateRange; shopId?: string } | undefined;
+  Exports: { range?: DateRange; shopId?: string; ownTimesheet?: boolean } | undefined;
   AuditLog: { entityId?: string } | undefined;
 };
 

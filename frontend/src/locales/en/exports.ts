@@ -1,1 +1,15 @@
-export const exportFiles = {};
+export const exportFiles = {
+  title: 'Export',
+  description: 'Workbook, photos and timesheets',
+  bookkeeping: 'For the bookkeeper',
+  workbook: 'Workbook (Excel)',
+  workbookDescription: 'Totals, shifts, expenses, cash movements and hours',
+  photos: 'Photos (ZIP)',
+  photosDescription: 'Commission sheets and receipts. Large: use Wi-Fi.',
+  timesheet: 'Timesheet',
+  timesheets: 'Timesheets',
+  ownTimesheet: 'My timesheet',
+  timesheetDescription: 'A PDF with your shifts and hours, ready to sign',
+  preparing: 'Making the file…',
+  downloading: 'Downloading… {{kilobytes}} kB',
+};

@@ -1,1 +1,45 @@
-export const reports = {};
+export const reports = {
+  offlineTitle: 'Connect to load reports',
+  offlineMessage: 'They load as soon as you are back online.',
+  previous: {
+    day: 'Previous day',
+    week: 'Previous week',
+    month: 'Previous month',
+  },
+  next: {
+    day: 'Next day',
+    week: 'Next week',
+    month: 'Next month',
+  },
+  previousResult: {
+    day: 'The day before',
+    week: 'The week before',
+    month: 'The month before',
+  },
+  change: 'Change {{amount}}',
+  differenceBeforeAdjustments: 'Before adjustments the difference was {{amount}}.',
+  expensesByCategory: 'Expenses by category',
+  measure: 'Show in the chart',
+  grouping: 'Bars',
+  byDay: 'By day',
+  byShop: 'By shop',
+  noShifts: 'No closed shifts in this period. Figures appear as soon as someone closes one.',
+  share: {
+    title: 'Share report',
+    copied: 'Report copied',
+    netResultByShop: 'Net result by shop',
+  },
+  staff: {
+    title: 'Staff report',
+    description: 'Hours, labor cost and differences per person',
+    shiftCount_one: '{{count}} shift',
+    shiftCount_other: '{{count}} shifts',
+    sundayHours: 'On Sundays',
+    overtimeHours: 'Above 8.5 a day',
+    differencePerDay: 'Difference per day',
+    shortDays_one: 'Short on {{shortDayCount}} of {{count}} day',
+    shortDays_other: 'Short on {{shortDayCount}} of {{count}} days',
+    emptyTitle: 'No hours yet',
+    emptyMessage: 'Nobody closed a shift in this period. Choose another period or shop.',
+  },
+};

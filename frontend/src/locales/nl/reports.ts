@@ -1,3 +1,49 @@
 import type { reports as english } from '../en/reports';
 
-export const reports: typeof english = {};
+export const reports: typeof english = {
+  offlineTitle: 'Maak verbinding met internet om rapporten te laden',
+  offlineMessage: 'Ze worden geladen zodra u weer online bent.',
+  previous: {
+    day: 'Vorige dag',
+    week: 'Vorige week',
+    month: 'Vorige maand',
+  },
+  next: {
+    day: 'Volgende dag',
+    week: 'Volgende week',
+    month: 'Volgende maand',
+  },
+  previousResult: {
+    day: 'De dag ervoor',
+    week: 'De week ervoor',
+    month: 'De maand ervoor',
+  },
+  change: 'Verandering {{amount}}',
+  differenceBeforeAdjustments: 'Vóór correcties was het kasverschil {{amount}}.',
+  expensesByCategory: 'Uitgaven per categorie',
+  measure: 'Toon in de grafiek',
+  grouping: 'Staven',
+  byDay: 'Per dag',
+  byShop: 'Per winkel',
+  noShifts:
+    'Geen afgesloten shifts in deze periode. U ziet cijfers zodra iemand een shift afsluit.',
+  share: {
+    title: 'Rapport delen',
+    copied: 'Rapport gekopieerd',
+    netResultByShop: 'Nettoresultaat per winkel',
+  },
+  staff: {
+    title: 'Personeelsrapport',
+    description: 'Uren, loonkosten en kasverschillen per persoon',
+    shiftCount_one: '{{count}} shift',
+    shiftCount_other: '{{count}} shifts',
+    sundayHours: 'Op zondag',
+    overtimeHours: 'Boven 8,5 per dag',
+    differencePerDay: 'Kasverschil per dag',
+    shortDays_one: 'Tekort op {{shortDayCount}} van {{count}} dag',
+    shortDays_other: 'Tekort op {{shortDayCount}} van {{count}} dagen',
+    emptyTitle: 'Nog geen uren',
+    emptyMessage:
+      'Niemand heeft in deze periode een shift afgesloten. Kies een andere periode of winkel.',
+  },
+};

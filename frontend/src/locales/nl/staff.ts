@@ -1,3 +1,62 @@
 import type { staff as english } from '../en/staff';
 
-export const staff: typeof english = {};
+export const staff: typeof english = {
+  sections: {
+    people: 'Mensen',
+    shops: 'Winkels',
+  },
+  invite: 'Uitnodigen',
+  perHour: 'Per uur',
+  noShop: 'Geen winkel',
+  search: 'Zoek op naam of e-mail',
+  resend: 'Opnieuw',
+  inviteSent: 'Uitnodiging verstuurd naar {{email}}',
+  saved: '{{name}} opgeslagen',
+  emptyTitle: 'Personeel uitnodigen',
+  emptyMessage: 'Tik op Uitnodigen. Ze klokken in en tellen de kas op hun eigen telefoon.',
+  noMatchTitle: 'Niemand gevonden',
+  noMatchMessage: 'Controleer de spelling of wis de zoekopdracht.',
+  form: {
+    sendInvite: 'Uitnodiging versturen',
+    emailHelp: 'Met dit adres logt deze persoon in.',
+    wageHelp: 'Geldt vanaf de volgende keer inklokken.',
+    wageLocked: 'Alleen een eigenaar kan een uurloon wijzigen.',
+    shopRequired: 'Kies minstens één winkel.',
+    roleHelp: {
+      employee: 'Klokt in, telt de kas en ziet alleen de eigen shifts.',
+      manager: 'Controleert shifts, boekt uitgaven en leest rapporten van de eigen winkels.',
+      owner: 'Ziet en wijzigt alles, in elke winkel.',
+    },
+  },
+  deactivate: {
+    action: 'Op non-actief zetten',
+    title: '{{name}} op non-actief zetten?',
+    message: 'Deze persoon wordt uitgelogd en kan niet meer inklokken. De shifts blijven bewaard.',
+    done: '{{name}} staat op non-actief',
+  },
+  withdraw: {
+    action: 'Uitnodiging intrekken',
+    title: 'Uitnodiging voor {{name}} intrekken?',
+    message: 'Deze persoon krijgt geen toegang. U kunt later opnieuw uitnodigen.',
+    done: 'Uitnodiging voor {{name}} ingetrokken',
+  },
+  reactivate: {
+    action: 'Weer actief maken',
+    title: '{{name}} weer actief maken?',
+    message: 'Deze persoon krijgt weer toegang, met dezelfde rol, winkels en hetzelfde uurloon.',
+    done: '{{name}} kan weer inloggen',
+  },
+  shops: {
+    add: 'Winkel toevoegen',
+    edit: 'Winkel wijzigen',
+    name: 'Naam van de winkel',
+    nameHelp: 'Eén winkel heeft één kas. Voeg een tweede kas toe als aparte winkel.',
+    active: 'Actief',
+    inactive: 'Niet actief',
+    activeHelp: 'In een niet-actieve winkel kan niemand inklokken. De gegevens blijven bewaard.',
+    memberCount_one: '{{count}} persoon',
+    memberCount_other: '{{count}} personen',
+    emptyTitle: 'Nog geen winkels',
+    emptyMessage: 'Vraag de eigenaar om u aan een winkel te koppelen.',
+  },
+};

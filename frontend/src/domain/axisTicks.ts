@@ -1,0 +1,13 @@
+import type { Language } from './language';
+
+const UNITS = [
+  { cents: 100_000_000, suffix: 'M' },
+  { cents: 100_000, suffix: 'k' },
+];
+
+/** Formats a round chart value briefly: "500", "2.5k" or "−1M". */
+export function formatAxisTick(cents: number, language: Language): string {
+  const unit = UNITS.find((candidate) => Math.abs(cents) >= candidate.cents);
+  const digits = String(cents / (unit?.cents ?? 100)).replace('-', '−');
+  return (language === 'nl' ? digits.replace('.', ',') : digits) + (unit?.suffix ?? '');
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChip } from '../../components';
+import { useSession } from '../../hooks/useMe';
+
+interface ShopFilterProps {
+  value: string | null;
+  onChange(shopId: string | null): void;
+}
+
+/** Inactive shops are included, because their history stays. */
+export function ShopFilter({ value, onChange }: ShopFilterProps): ReactNode {
+  const { t } = useTranslation();
+  const { shops } = useSession();
+  return (
+    <FilterChip
+      label={t('common.fields.shop')}
+      allLabel={t('common.allShops')}
+      placeholder={t('common.allShops')}
+      options={shops.map((shop) => ({ value: shop.id, label: shop.name }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

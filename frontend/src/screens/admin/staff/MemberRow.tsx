@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, IconCircle, LinkButton, ListRow, showToast } from '../../../components';
+import { getMemberPermissions } from '../../../domain/memberPermissions';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSession } from '../../../hooks/useMe';
+import { useResendInvite } from '../../../hooks/useMembers';
+import type { MemberResponse } from '../../../services/api';
+
+interface MemberRowProps {
+  member: MemberResponse;
+  onOpen(): void;
+}
+
+function ResendInviteButton({ member }: { member: MemberResponse }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const resendInvite = useResendInvite();
+
+  function sendInvite(): void {
+    if (resendInvite.isPending) return;
+    resendInvite.mutate(
+      { path: { member_id: member.id }, body: { language } },
+      {
+        onSuccess: () => showToast(t('staff.inviteSent', { email: member.email })),
+        onError: (error) => showToast(getErrorMessage(error), 'error'),
+      },
+    );
+  }
+
+  return <LinkButton label={t('staff.resend')} onPress={sendInvite} />;
+}
+
+export function MemberRow({ member, onOpen }: MemberRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const session = useSession();
+  const permissions = getMemberPermissions(session.member, member);
+  const wage = formatAmount(member.hourly_wage_srd);
+  const shopNames = session.shops
+    .filter((shop) => member.shop_ids.includes(shop.id))
+    .map((shop) => shop.name)
+    .join(', ');
+  const shopLabel = member.role === 'owner' ? t('common.allShops') : shopNames || t('staff.noShop');
+  const subtitle = `${t(`common.roles.${member.role}`)} · ${shopLabel}`;
+  const onPress = permissions.canEditName ? onOpen : undefined;
+
+  if (member.status === 'invited') {
+    return (
+      <ListRow
+        leading={<IconCircle icon="email-outline" tone="warning" />}
+        title={member.display_name}
+        subtitle={`${subtitle} · ${wage}`}
+        action={permissions.canChangeStatus && <ResendInviteButton member={member} />}
+        onPress={onPress}
+      />
+    );
+  }
+  const isActive = member.status === 'active';
+  return (
+    <ListRow
+      leading={<Avatar name={member.display_name} tone={isActive ? 'info' : 'neutral'} />}
+      title={member.display_name}
+      subtitle={subtitle}
+      value={isActive ? wage : undefined}
+      onPress={onPress}
+    />
+  );
+}
