@@ -8,7 +8,7 @@ export type TokenStore = {
 
 /** Photos are addressed by file name, because the iOS container path changes between installs. */
 export type PhotoStore = {
-  /** Stores an upright, reduced JPEG of the camera capture and returns its file name. */
+  /** Replaces the camera capture with an upright, reduced JPEG, and returns its file name. */
   savePhoto(captureUri: string): Promise<string>;
   /** Returns a URI that an image component can display, or null when the file does not exist. */
   getPhotoUri(fileName: string): Promise<string | null>;

@@ -20,12 +20,21 @@ function getPhotoFile(fileName: string): File {
   return new File(getPhotoDirectory(), fileName);
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 export const photoStore: PhotoStore = {
   async savePhoto(captureUri) {
-    const reducedUri = await reducePhoto(captureUri, async (uri) => new File(uri).size);
+    const temporaryUris = [captureUri];
+    const reducedUri = await reducePhoto(captureUri, async (uri) => {
+      temporaryUris.push(uri);
+      return new File(uri).size;
+    });
     const fileName = `${randomUUID()}.jpg`;
     getPhotoDirectory().create({ idempotent: true });
     await new File(reducedUri).move(getPhotoFile(fileName));
+    temporaryUris.forEach((uri) => deleteIfExists(new File(uri)));
     return fileName;
   },
 
@@ -40,7 +49,6 @@ export const photoStore: PhotoStore = {
   },
 
   async deletePhoto(fileName) {
-    const file = getPhotoFile(fileName);
-    if (file.exists) file.delete();
+    deleteIfExists(getPhotoFile(fileName));
   },
 };

@@ -1,0 +1,144 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { SyncBanner } from '../../src/screens/sync/SyncBanner';
+import { SyncQueueScreen } from '../../src/screens/sync/SyncQueueScreen';
+import { useSyncToasts } from '../../src/screens/sync/useSyncToasts';
+import { getAccountKey } from '../../src/services/storage';
+import type { NewOperation } from '../../src/services/sync/operations';
+import {
+  buildOpenShift,
+  FakeApiError,
+  renderAppHook,
+  renderScreen,
+  type RenderedPhone,
+} from '../support';
+import { renderApp } from '../support/renderApp';
+import { buildClockIn, buildClose, buildQueuedExpense } from './fixtures';
+
+async function enqueue(phone: RenderedPhone, operation: NewOperation): Promise<void> {
+  await act(() => phone.getAccount().queue.enqueueOperation(operation));
+}
+
+async function enqueueRefusedExpense(phone: RenderedPhone): Promise<void> {
+  phone.api.failNext('createExpense', new FakeApiError(422, 'shop_inactive'));
+  await enqueue(phone, buildQueuedExpense());
+}
+
+function pressButton(name: string | RegExp): void {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('SyncQueueScreen', () => {
+  it('shows the reason and the attempts of a refused operation', async () => {
+    await enqueueRefusedExpense(await renderScreen(SyncQueueScreen));
+    expect(await screen.findByText('This shop is no longer active.')).toBeOnTheScreen();
+    expect(screen.getByText('Tried once.')).toBeOnTheScreen();
+  });
+
+  it('sends a refused operation again on request', async () => {
+    await enqueueRefusedExpense(await renderScreen(SyncQueueScreen));
+    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+  });
+
+  it('discards only after a confirmation', async () => {
+    const phone = await renderScreen(SyncQueueScreen);
+    await enqueueRefusedExpense(phone);
+    pressButton('Discard');
+    await screen.findByText('Discard this for good?');
+    expect(phone.getAccount().queue.contents.getValue().operations).toHaveLength(1);
+
+    pressButton('Discard');
+    expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+  });
+
+  it('shares every figure of a count as text', async () => {
+    const phone = await renderScreen(SyncQueueScreen);
+    await phone.setOnline(false);
+    await enqueue(phone, buildClose('shift-1', await phone.adapters.photoStore.savePhoto()));
+    pressButton('Share as text');
+
+    expect(phone.adapters.shareSheet.shareText.mock.calls[0][0].split('\n')).toEqual(
+      expect.arrayContaining([
+        'Test Member · Centrum',
+        'Commission: SRD 150.00',
+        'System balance: SRD 2,000.00',
+        '5 × 500: SRD 2,500.00',
+        '1 × 10: SRD 10.00',
+        'Counted cash: SRD 2,510.00',
+      ]),
+    );
+  });
+
+  it('shows the progress of a photo upload', async () => {
+    const phone = await renderScreen(SyncQueueScreen);
+    const close = buildClose('shift-1', await phone.adapters.photoStore.savePhoto());
+    await phone.setOnline(false);
+    await enqueue(phone, close);
+    const activity = { operationId: close.request.client_id, uploadFraction: 0.4 };
+    act(() => phone.getAccount().queue.activity.setValue(activity));
+    expect(screen.getByText('Sending photo, 40%')).toBeOnTheScreen();
+  });
+
+  it('shares the raw text of an unreadable entry', async () => {
+    await AsyncStorage.setItem(getAccountKey('employee@example.com', 'queue:a'), '{"version":9}');
+    const { adapters } = await renderScreen(SyncQueueScreen);
+    pressButton('Share as text');
+    expect(adapters.shareSheet.shareText).toHaveBeenCalledWith('{"version":9}');
+  });
+});
+
+describe('SyncBanner', () => {
+  const BannerScreen = () => <SyncBanner />;
+
+  it('counts the work that is saved while offline', async () => {
+    const phone = await renderScreen(BannerScreen);
+    await phone.setOnline(false);
+    expect(screen.getByText('No internet. Your work is saved on this phone.')).toBeOnTheScreen();
+
+    await enqueue(phone, buildClockIn());
+    expect(screen.getByText('No internet. 1 item is saved on this phone.')).toBeOnTheScreen();
+  });
+
+  it('opens the sync screen for a refused operation', async () => {
+    const phone = await renderScreen(BannerScreen);
+    await enqueueRefusedExpense(phone);
+    fireEvent.press(await screen.findByText('1 item could not be sent'));
+    expect(phone.navigate).toHaveBeenCalledWith('SyncQueue', undefined);
+  });
+});
+
+describe('sync toasts', () => {
+  it('tells the user about a conflicting clock-in', async () => {
+    const phone = await renderAppHook(useSyncToasts);
+    phone.api.shifts = [buildOpenShift()];
+    await enqueue(phone, buildClockIn());
+    expect(await screen.findByText('You already have an open shift')).toBeOnTheScreen();
+  });
+
+  it('announces that offline work has arrived', async () => {
+    const phone = await renderAppHook(useSyncToasts);
+    await phone.setOnline(false);
+    await enqueue(phone, buildQueuedExpense());
+    await phone.setOnline(true);
+    expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+  });
+});
+
+describe('the app', () => {
+  it('opens the Shift tab when the reminder is tapped', async () => {
+    const { adapters } = await renderApp();
+    fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
+    act(() => adapters.reminderScheduler.tapReminder());
+    await waitFor(() => expect(screen.getByRole('tab', { name: 'Shift' })).toBeSelected());
+  });
+
+  it('says that access was lost after a 403', async () => {
+    const phone = await renderApp();
+    await screen.findByRole('tab', { name: 'Shift' });
+    phone.api.failNext('getMe', new FakeApiError(403, 'forbidden'));
+    await phone.emitEvent('member.updated');
+    expect(await screen.findByText('You no longer have access')).toBeOnTheScreen();
+  });
+});
