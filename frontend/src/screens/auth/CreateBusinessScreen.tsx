@@ -8,6 +8,7 @@ import { Button, Card, nameSchema, Notice, Text, TextField, useSubmit } from '..
 import { useCreateBusiness } from '../../hooks/useBusiness';
 import { spacing } from '../../theme';
 import { SignOutControl } from '../settings/SignOutControl';
+import { SyncBanner } from '../sync/SyncBanner';
 import { AuthLayout } from './AuthLayout';
 import { InviteCheckCard } from './InviteCheckCard';
 
@@ -50,6 +51,7 @@ export function CreateBusinessScreen(): ReactNode {
         {errorMessage && <Notice tone="error" message={errorMessage} />}
         <Button label={t('auth.createBusiness.submit')} loading={isSubmitting} onPress={onSubmit} />
       </Card>
+      <SyncBanner inline />
       <InviteCheckCard />
       <SignOutControl variant="text" />
     </AuthLayout>
