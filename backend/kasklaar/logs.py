@@ -10,10 +10,10 @@ from structlog.typing import EventDict, ExcInfo, Processor
 
 SENSITIVE_TEXT = re.compile(
     r"""
-    (?<![^\s"'<(=]) [^\s"'<(=@]* (?:@|%40) [^\s"'>)]+  # e-mail address
-    | eyJ[\w.-]+                                       # token
-    | \b\d{6}\b                                        # sign-in code
-    | \?[^\s"]+                                        # query string
+    (?<![^\s"<(]) [^\s"<(@]* (?:@|%40) [^\s">)]+  # e-mail address
+    | eyJ[\w.-]+                                  # token
+    | \b\d{6}\b                                   # sign-in code
+    | \?[^\s"]+                                   # query string
     """,
     re.VERBOSE,
 )

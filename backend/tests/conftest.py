@@ -11,6 +11,7 @@ from kasklaar.app import create_app
 from tests.support.api_user import ApiUser
 from tests.support.databases import create_temporary_database, execute_sql, migrate_database
 from tests.support.fakes import InMemoryMailer
+from tests.support.smtp_inbox import SmtpInbox
 from tests.support.times import CURRENT_TIME
 
 JWT_SECRET = "test-secret-of-at-least-32-characters"
@@ -26,6 +27,13 @@ async def database_url():
 @pytest.fixture(scope="session")
 def mailer():
     return InMemoryMailer()
+
+
+@pytest.fixture(scope="session")
+def inbox():
+    """Receives the mail of a server that uses the production mailer."""
+    with SmtpInbox() as inbox:
+        yield inbox
 
 
 @pytest.fixture(scope="session")
