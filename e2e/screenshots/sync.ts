@@ -1,0 +1,61 @@
+import {
+  createLongValueBusiness,
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  scene,
+} from '../support';
+import {
+  buildExpenseOperation,
+  buildShiftOperations,
+  restartWithQueue,
+} from '../support/storedQueue';
+
+scene('sync waiting', async ({ employee, openApp, capture, t }) => {
+  const page = await openApp(employee);
+  await expect(page.getByRole('tab', { name: t('common.tabs.History') })).toBeVisible();
+  const restore = await holdRequests(page, 'POST /shifts');
+  await restartWithQueue(page, employee, buildShiftOperations(employee));
+  await expect(page.getByRole('tab', { name: t('common.tabs.History') })).toBeVisible();
+  await goOffline(page);
+  await restore();
+
+  const banner = page.getByText(t('sync.banner.offline', { count: 3 }));
+  await expect(banner).toBeVisible();
+  await capture(page, 'sync-banner-offline');
+  await banner.click();
+  await expect(page.getByText(t('sync.waitingForConnection'))).toBeVisible();
+  await capture(page, 'sync-waiting');
+});
+
+scene('sync failed', async ({ openApp, capture, t }) => {
+  const { owner } = await createLongValueBusiness();
+  const page = await openApp(owner);
+  await expect(page.getByRole('tab', { name: t('common.tabs.Reports') })).toBeVisible();
+  await failRequests(page, 'POST /expenses', 422, 'shop_inactive');
+  await restartWithQueue(page, owner, [
+    buildExpenseOperation(owner, '9999999.99'),
+    '{"version":2}',
+  ]);
+
+  const banner = page.getByText(t('sync.banner.failed', { count: 2 }));
+  await expect(banner).toBeVisible();
+  await capture(page, 'sync-banner-failed');
+  await banner.click();
+  await expect(page.getByText(t('errors.shop_inactive'))).toHaveCount(1, { timeout: 10_000 });
+  await capture(page, 'sync-failed');
+  await page
+    .getByRole('button', { name: t('common.actions.discard') })
+    .first()
+    .click();
+  await capture(page, 'sync-discard');
+});
+
+scene('sync empty', async ({ employee, openApp, capture, t }) => {
+  const page = await openApp(employee);
+  await page.getByRole('button', { name: t('common.account') }).click();
+  await page.getByRole('button', { name: t('sync.title') }).click();
+  await expect(page.getByText(t('sync.emptyMessage'))).toBeVisible();
+  await capture(page, 'sync-empty');
+});
