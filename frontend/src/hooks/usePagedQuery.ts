@@ -19,12 +19,13 @@ export type PagedQuery<Page extends KeysetPage> = {
 /** Takes the result of a generated `…InfiniteOptions()` and follows `next_cursor`. */
 export function usePagedQuery<Page extends KeysetPage, Key extends QueryKey, PageParam>(
   options: { queryKey: Key; queryFn?: QueryFunction<Page, Key, PageParam> | SkipToken },
-  { enabled = true }: { enabled?: boolean } = {},
+  { enabled = true, refetchInterval }: { enabled?: boolean; refetchInterval?: number } = {},
 ): PagedQuery<Page> {
   const query = useInfiniteQuery<Page, Error, InfiniteData<Page>, Key, PageParam>({
     queryKey: options.queryKey,
     queryFn: options.queryFn,
     enabled,
+    refetchInterval,
     // The generated query function sends a string as the cursor, and no cursor for an object.
     initialPageParam: {} as PageParam,
     getNextPageParam: (lastPage) => lastPage.next_cursor as PageParam | null,

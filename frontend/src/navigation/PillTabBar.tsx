@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ColorValue } from 'react-native';
 
 import { Icon, Text, type IconName } from '../components';
 import { spacing, useAppTheme } from '../theme';
@@ -25,10 +25,11 @@ interface TabProps {
   name: TabName;
   isFocused: boolean;
   badgeCount: number;
+  badgeColor: ColorValue | undefined;
   onPress(): void;
 }
 
-function Tab({ name, isFocused, badgeCount, onPress }: TabProps): ReactNode {
+function Tab({ name, isFocused, badgeCount, badgeColor, onPress }: TabProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const label = t(`common.tabs.${name}`);
@@ -46,7 +47,7 @@ function Tab({ name, isFocused, badgeCount, onPress }: TabProps): ReactNode {
           color={isFocused ? 'onPrimaryContainer' : 'onSurfaceVariant'}
         />
         {badgeCount > 0 && (
-          <View style={[styles.badge, { backgroundColor: colors.error }]}>
+          <View testID="tab-badge" style={[styles.badge, { backgroundColor: badgeColor }]}>
             <Text variant="small" bold color="onError" allowFontScaling={false}>
               {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
             </Text>
@@ -67,7 +68,7 @@ function Tab({ name, isFocused, badgeCount, onPress }: TabProps): ReactNode {
   );
 }
 
-/** Shows the numeric `tabBarBadge` option of a tab as a red count. */
+/** Shows the numeric `tabBarBadge` option of a tab as a count, colored by `tabBarBadgeStyle`. */
 export function PillTabBar({
   state,
   descriptors,
@@ -93,6 +94,9 @@ export function PillTabBar({
           name={route.name as TabName}
           isFocused={index === state.index}
           badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
+          badgeColor={
+            StyleSheet.flatten(descriptors[route.key]?.options.tabBarBadgeStyle)?.backgroundColor
+          }
           onPress={() => navigation.navigate(route.name, route.params)}
         />
       ))}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ScreenBannerContext } from '../components';
 import { useAuth } from '../contexts/AuthContext';
 import { useMe } from '../hooks/useMe';
+import { ReviewQueueScreen } from '../screens/admin/review/ReviewQueueScreen';
 import { MemberFormScreen } from '../screens/admin/staff/MemberFormScreen';
 import { StaffReportScreen } from '../screens/admin/staffReport/StaffReportScreen';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
@@ -13,7 +14,9 @@ import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { HistoryScreen } from '../screens/employee/HistoryScreen';
 import { ShiftScreen } from '../screens/employee/ShiftScreen';
 import { ExportsScreen } from '../screens/exports/ExportsScreen';
+import { PhotoViewerScreen } from '../screens/photo/PhotoViewerScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ShiftDetailScreen } from '../screens/shiftDetail/ShiftDetailScreen';
 import { SyncBanner } from '../screens/sync/SyncBanner';
 import { SyncQueueScreen } from '../screens/sync/SyncQueueScreen';
 import { AdminTabs } from './AdminTabs';
@@ -54,6 +57,7 @@ function RootStack({ access }: { access: Access }): ReactNode {
       {access === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="AdminTabs" component={AdminTabs} />
+          <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
           <Stack.Screen name="MemberForm" component={MemberFormScreen} />
           <Stack.Screen name="StaffReport" component={StaffReportScreen} />
           <Stack.Screen name="MyShift" component={ShiftScreen} />
@@ -63,6 +67,8 @@ function RootStack({ access }: { access: Access }): ReactNode {
       {(access === 'employee' || access === 'admin') && (
         <Stack.Group>
           <Stack.Screen name="Exports" component={ExportsScreen} />
+          <Stack.Screen name="ShiftDetail" component={ShiftDetailScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       )}

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DateRange } from '../domain/periods';
+import type { ShiftStatus } from '../services/api';
 
 export type EmployeeTabParamList = {
   Shift: undefined;
@@ -10,7 +11,10 @@ export type EmployeeTabParamList = {
 
 export type AdminTabParamList = {
   Dashboard: undefined;
-  Shifts: { shopId?: string; memberId?: string; range?: DateRange } | undefined;
+  /** `range` is this month when absent and all dates when null. */
+  Shifts:
+    | { shopId?: string; memberId?: string; status?: ShiftStatus; range?: DateRange | null }
+    | undefined;
   Expenses: { shopId?: string; range?: DateRange } | undefined;
   Reports: undefined;
   Staff: { section?: 'people' | 'shops' } | undefined;
@@ -31,7 +35,8 @@ export type RootStackParamList = {
   ShiftDetail: { shiftId: string; fromReviewQueue?: boolean };
   /** `photoId` names a photo on the server, `fileName` one that is still on the phone. */
   PhotoViewer: { title: string } & ({ photoId: string } | { fileName: string });
-  ReviewQueue: undefined;
+  /** `movementId` opens the sheet of that cash movement. */
+  ReviewQueue: { movementId?: string } | undefined;
   CashBook: { shopId: string };
   CashMovementForm: { shopId: string; isStartingCash?: boolean };
   /** `expenseId` edits that expense; `repeatExpenseId` prefills a new one from it. */

@@ -1,1 +1,40 @@
-export const dashboard = {};
+export const dashboard = {
+  commissionInShops_zero: 'Commission',
+  commissionInShops_one: 'Commission in 1 shop',
+  commissionInShops_other: 'Commission in {{count}} shops',
+  atWork: '{{count}} at work now',
+  offlineTitle: 'Connect to load your shops',
+  outdated: 'These figures are not today’s. They update as soon as the server can be reached.',
+  shops: 'Shops',
+  live: 'Live',
+  updatedAt: 'Updated {{time}}',
+  shop: {
+    openCashBook: 'Cash book of {{shop}}',
+    lastCount: 'Last count {{amount}} at {{time}}',
+    earlierCount: 'Last count {{amount}}, {{time}}',
+    notCounted: 'Not counted yet',
+    flagged: '{{count}} flagged',
+    openFlagged: '{{count}} flagged at {{shop}}',
+    allGood: 'All good',
+    addStartingCash: 'Add starting cash',
+    openShifts: 'Open shifts',
+    closedShifts: 'Closed shifts',
+  },
+  myShift: {
+    title: 'My shift',
+    clockIn: 'Behind the till yourself? Clock in here.',
+  },
+  firstShop: {
+    title: 'Add your first shop',
+    message: 'Shifts, cash and expenses are kept per shop.',
+    action: 'Add shop',
+  },
+  noAssignedShop: {
+    title: 'No shop yet',
+    message: 'Ask the owner to assign you to a shop.',
+  },
+  inviteStaff: {
+    title: 'Invite staff',
+    message: 'They clock in and count the till on their own phone. You see it here at once.',
+  },
+};

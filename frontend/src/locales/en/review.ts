@@ -1,1 +1,33 @@
-export const review = {};
+export const review = {
+  title: 'Needs a look',
+  shiftCount_one: '1 shift needs a look',
+  shiftCount_other: '{{count}} shifts need a look',
+  itemCount_one: '1 item needs a look',
+  itemCount_other: '{{count}} items need a look',
+  open: 'View',
+  nextItem: 'Next item',
+  allClear: {
+    title: 'Nothing needs a look',
+    summary: 'A cash difference shows up here at once.',
+    message:
+      'Cash differences, forgotten clock-outs, cash taken from the till and correction requests show up here.',
+  },
+  offlineTitle: 'Connect to see what needs a look',
+  ownItem: 'Waits for the owner or another manager',
+  confirmMovement: 'To confirm: {{type}}',
+  short: '{{amount}} short',
+  over: '{{amount}} over',
+  reasons: {
+    flagged: 'Cash difference',
+    explained: 'Difference explained',
+    late_count: 'Count arrived late',
+    reconciled_after_review: 'Changed after review',
+    force_closed: 'Closed without a count',
+    time_replaced: 'Phone time was wrong',
+    overlapping: 'Overlapping shifts',
+    adjusted_outside_tolerance: 'Outside tolerance after adjustment',
+    open_too_long: 'Open for over 12 hours',
+    unconfirmed_movement: 'To confirm',
+    correction_requested: 'Correction requested',
+  },
+};

@@ -1,3 +1,131 @@
 import type { shifts as english } from '../en/shifts';
 
-export const shifts: typeof english = {};
+export const shifts: typeof english = {
+  since: 'sinds {{time}}',
+  list: {
+    allEmployees: 'Alle medewerkers',
+    allStatuses: 'Alle statussen',
+    offlineTitle: 'Maak verbinding met internet om shifts te laden',
+    emptyTitle: 'Nog geen shifts',
+    emptyMessage: 'Zodra iemand inklokt, ziet u de shift hier.',
+    emptyPeriodTitle: 'Geen shifts in deze periode',
+    noMatchTitle: 'Geen shifts gevonden',
+    noMatchMessage: 'Kies een andere periode of wis de filters.',
+    clearFilters: 'Alle shifts tonen',
+  },
+  detail: {
+    title: 'Shift',
+    numberedTitle: 'Shift {{number}}',
+    offlineTitle: 'Maak verbinding met internet om deze shift te laden',
+    originally: 'Oorspronkelijk {{value}}',
+    originalDifference: 'Oorspronkelijk verschil',
+    provisionalFloat: 'Voorlopig, tot de kas is geteld',
+    coins: 'munten {{amount}}',
+    note: 'Notitie',
+    sheetPhoto: 'Commissiestaat',
+    reviewedAt: 'Gecontroleerd {{time}}',
+    clockInReceivedAt: 'Inkloktijd ontvangen {{time}}',
+    closeReceivedAt: 'Telling ontvangen {{time}}',
+    markReviewed: 'Gecontroleerd',
+    markedReviewed: 'De shift is gecontroleerd',
+    ownShift: 'De eigenaar of een andere manager behandelt uw eigen shifts.',
+  },
+  notices: {
+    open_too_long: 'Deze shift staat al langer dan 12 uur open. Is het afsluiten vergeten?',
+    force_closed:
+      'Deze shift is afgesloten zonder telling. Staat de telling nog op de telefoon, dan komt die er later bij.',
+    late_count:
+      'De telling kwam binnen nadat deze shift al was afgesloten. De toen ingevulde eindtijd blijft staan.',
+    explained:
+      'De beginkas was bij het tellen niet bijgewerkt. Met de juiste beginkas klopt de kas.',
+    reconciled: 'De beginkas was bij het tellen niet bijgewerkt en is automatisch gecorrigeerd.',
+    reconciled_after_review: 'De cijfers zijn veranderd nadat deze shift was gecontroleerd.',
+    time_replaced:
+      'De tijd op de telefoon kon niet kloppen, dus is de tijd van ontvangst gebruikt. Controleer de uren.',
+    overlapping: 'Deze shift overlapt een andere shift van dezelfde persoon. Controleer de uren.',
+    adjusted_outside_tolerance:
+      'Bij het tellen klopte de kas, maar na correctie is het verschil groter dan toegestaan.',
+    follows_uncounted_shift:
+      'De shift hiervoor is niet geteld. De ontvangsten daarvan kunnen hier als geld over te zien zijn.',
+  },
+  adjustments: {
+    title: 'Correcties',
+    empty: 'Nog geen. De oorspronkelijke cijfers veranderen nooit.',
+    automatic: 'Automatisch',
+    affectsTill: 'Ook in het kasboek verwerkt',
+    causes: {
+      late_count: 'Een eerdere telling kwam later binnen.',
+      late_movement: 'Geld in of uit de kas is later geboekt.',
+      voided_movement: 'Een boeking in het kasboek is ongeldig gemaakt.',
+      edited_expense: 'Een uitgave uit de kas is gewijzigd.',
+    },
+  },
+  adjustmentForm: {
+    title: 'Correctie maken',
+    type: 'Wat wilt u corrigeren?',
+    hoursUnit: 'uur',
+    hints: {
+      cash: 'Gebruik plus bij een tekort en min bij geld over.',
+      commission: 'Nu {{value}}. Vul in wat erbij komt of eraf gaat.',
+      hours: 'Nu {{value}}. Een half uur is 0,50.',
+    },
+    results: {
+      cash: 'Verschil na correctie',
+      commission: 'Commissie na correctie',
+      hours: 'Uren na correctie',
+    },
+    affectsTill: 'Dit geld zit in de kas',
+    missingFromTill: 'Dit geld zit niet in de kas',
+    affectsTillHint: 'Bij een telfout. De volgende shift begint met het verbeterde bedrag.',
+    saved: 'Correctie toegevoegd',
+  },
+  forceClose: {
+    action: 'Afsluiten zonder telling',
+    title: 'Afsluiten zonder telling',
+    submit: 'Afsluiten',
+    message:
+      '{{name}} heeft {{time}} ingeklokt. Vul in wanneer de shift eindigde. De uren tellen mee; de kas blijft ongeteld.',
+    beforeClockIn: 'Kies een tijd na het inklokken.',
+    inFuture: 'Deze tijd ligt in de toekomst.',
+    saved: 'Shift afgesloten zonder telling',
+  },
+  corrections: {
+    ask: 'Correctie vragen',
+    subject: 'Wat klopt er niet?',
+    subjects: {
+      countedCash: 'Geteld geld',
+      balance: 'Saldo',
+      commission: 'Commissie',
+      hours: 'Uren',
+    },
+    rightAmount: 'Juiste bedrag',
+    currentAmount: 'Op de shift staat {{value}}.',
+    startTime: 'Begonnen om',
+    endTime: 'Gestopt om',
+    unchanged: 'Dit staat al op de shift.',
+    alreadyAdjusted: 'De kas is al gecorrigeerd met {{amount}}. Dit komt daar nog bij.',
+    send: 'Versturen',
+    sent: 'Verzoek verstuurd',
+    title: 'Verzoek om correctie',
+    statuses: { open: 'In afwachting', approved: 'Goedgekeurd', rejected: 'Afgewezen' },
+    result: 'Van {{from}} naar {{to}}',
+    askedAt: 'Gevraagd {{time}}',
+    rejectionReason: 'Waarom niet: {{reason}}',
+    approve: 'Goedkeuren',
+    approveTitle: 'Correctie goedkeuren',
+    approved: 'Correctie goedgekeurd',
+    reject: 'Afwijzen',
+    rejectTitle: 'Correctie afwijzen',
+    rejectMessage: '{{name}} krijgt uw reden te zien.',
+    rejected: 'Correctie afgewezen',
+  },
+  slip: {
+    share: 'Afsluitbon delen',
+    title: 'Afsluitbon {{number}}',
+  },
+  photo: {
+    tapToZoom: 'Tik om te vergroten',
+    zoomHint: 'Knijp of dubbeltik om te vergroten',
+    loadFailed: 'De foto kon niet worden geladen',
+  },
+};

@@ -1,9 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../../components';
+import { Notice, QueryState, Screen, SectionHeader, Skeleton } from '../../../components';
+import { parseDecimal } from '../../../domain/money';
+import { useDashboard } from '../../../hooks/useDashboard';
+import { useSession } from '../../../hooks/useMe';
+import { useOpenShift } from '../../../hooks/useOpenShift';
+import { useReviewQueue } from '../../../hooks/useReviewQueue';
+import { DashboardHero } from './DashboardHero';
+import { LiveIndicator } from './LiveIndicator';
+import { MyShiftCard } from './MyShiftCard';
+import { ReviewSummaryCard } from './ReviewSummaryCard';
+import { SetupCard, useSetupStep } from './SetupCard';
+import { ShopCard } from './ShopCard';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Dashboard')} />;
+  const navigation = useNavigation();
+  const { business, activeShops } = useSession();
+  const { query, isOutdated } = useDashboard();
+  const reviewQueue = useReviewQueue();
+  const openShift = useOpenShift();
+  const setupStep = useSetupStep();
+
+  return (
+    <Screen
+      title={business.name}
+      hero={<DashboardHero dashboard={query.data} />}
+      onRefresh={() => Promise.all([query.refetch(), reviewQueue.query.refetch()])}
+    >
+      {query.data && (!setupStep || reviewQueue.totalCount > 0) && (
+        <ReviewSummaryCard queue={reviewQueue} onPress={() => navigation.navigate('ReviewQueue')} />
+      )}
+      {query.data && setupStep && <SetupCard step={setupStep} />}
+      {openShift && <MyShiftCard openShift={openShift} />}
+      <QueryState
+        query={query}
+        skeleton={<Skeleton variant="cards" count={3} />}
+        offlineTitle={t('dashboard.offlineTitle')}
+        inCard
+      >
+        {({ date, shops }) => (
+          <>
+            {isOutdated && query.isError && (
+              <Notice tone="warning" icon="history" message={t('dashboard.outdated')} />
+            )}
+            {shops.length > 0 && (
+              <SectionHeader
+                title={t('dashboard.shops')}
+                action={<LiveIndicator updatedAt={query.dataUpdatedAt} />}
+              />
+            )}
+            {shops.map((shop) => (
+              <ShopCard
+                key={shop.shop_id}
+                shop={shop}
+                context={{
+                  date,
+                  toleranceCents: parseDecimal(business.tolerance_srd),
+                  hasReviewItems: reviewQueue.items.some((item) => item.shop_id === shop.shop_id),
+                }}
+              />
+            ))}
+          </>
+        )}
+      </QueryState>
+      {!openShift && activeShops.length > 0 && <MyShiftCard openShift={null} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,39 @@
+import { Image, type ImageSource } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { radii, useAppTheme } from '../../theme';
+import { Icon } from '../display/Icon';
+import { ListRow } from './ListRow';
+
+interface PhotoRowProps {
+  title: string;
+  source: ImageSource | null;
+  onPress(): void;
+}
+
+/** A thumbnail row that opens the full-size photo. */
+export function PhotoRow({ title, source, onPress }: PhotoRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <ListRow
+      title={title}
+      subtitle={t('shifts.photo.tapToZoom')}
+      leading={
+        <Image
+          source={source}
+          testID="photo-thumbnail"
+          style={[styles.thumbnail, { backgroundColor: colors.surfaceVariant }]}
+        />
+      }
+      trailing={<Icon name="arrow-expand" />}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 56, height: 56, borderRadius: radii.control },
+});

@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { getDashboardOptions } from '../services/api';
+import { useToday } from './useToday';
+
+/** Covers a phone whose clock reaches midnight before the server's. */
+const OUTDATED_REFETCH_INTERVAL_MS = 60_000;
+
+/** `isOutdated` is true while the loaded totals belong to an earlier day. */
+export function useDashboard() {
+  const today = useToday();
+  const query = useQuery({
+    ...getDashboardOptions(),
+    refetchInterval: ({ state }) =>
+      state.data && state.data.date < today ? OUTDATED_REFETCH_INTERVAL_MS : false,
+  });
+  const { data, refetch } = query;
+  const isOutdated = data !== undefined && data.date < today;
+
+  // No live event announces a new day.
+  useEffect(() => {
+    if (isOutdated) void refetch({ cancelRefetch: false });
+  }, [isOutdated, refetch]);
+
+  return { query, isOutdated };
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '../../../components';
+import { useLiveStatus } from '../../../hooks/useConnectivity';
+import { useFormat } from '../../../hooks/useFormat';
+import { spacing } from '../../../theme';
+
+/** Shows "Live", or the time of the last successful load while no events arrive. */
+export function LiveIndicator({ updatedAt }: { updatedAt: number }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const isLive = useLiveStatus() === 'live';
+  return (
+    <View accessible style={styles.indicator}>
+      {isLive && <Icon name="circle" size={10} color="success" />}
+      <Text variant="overline" align="right" style={styles.label}>
+        {isLive
+          ? t('dashboard.live')
+          : t('dashboard.updatedAt', { time: formatDateTime(updatedAt) })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '72%' },
+  label: { flexShrink: 1 },
+});

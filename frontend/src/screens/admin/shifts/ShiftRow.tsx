@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, ListRow, ShiftStatusBadge } from '../../../components';
+import { getDifferenceColor, getShiftDisplayStatus } from '../../../domain/shiftStatus';
+import { useFormat } from '../../../hooks/useFormat';
+import type { ShiftResponse } from '../../../services/api';
+
+export function ShiftRow({ shift, onPress }: { shift: ShiftResponse; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatHours, formatTime } = useFormat();
+  const { adjusted_hours: hours, adjusted_difference_srd: difference } = shift;
+  const duration = hours
+    ? formatHours(hours)
+    : t('shifts.since', { time: formatTime(shift.clock_in_at) });
+  return (
+    <ListRow
+      title={shift.member_name}
+      subtitle={`${shift.shop_name} · ${duration}`}
+      leading={<Avatar name={shift.member_name} />}
+      value={difference ? formatAmount(difference, { signed: true }) : undefined}
+      valueColor={getDifferenceColor(shift)}
+      badge={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
+      onPress={onPress}
+    />
+  );
+}
