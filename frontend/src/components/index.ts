@@ -4,6 +4,7 @@ export * from './buttons/Fab';
 export * from './buttons/IconButton';
 export * from './buttons/LinkButton';
 export * from './buttons/Touchable';
+export * from './camera/PhotoCamera';
 export * from './charts/BarChart';
 export * from './charts/DifferenceChart';
 export * from './display/Card';

@@ -11,6 +11,7 @@ import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { CloseShiftScreen } from '../screens/employee/CloseShiftScreen';
 import { HistoryScreen } from '../screens/employee/HistoryScreen';
 import { ShiftScreen } from '../screens/employee/ShiftScreen';
 import { ExportsScreen } from '../screens/exports/ExportsScreen';
@@ -66,6 +67,7 @@ function RootStack({ access }: { access: Access }): ReactNode {
       )}
       {(access === 'employee' || access === 'admin') && (
         <Stack.Group>
+          <Stack.Screen name="CloseShift" component={CloseShiftScreen} />
           <Stack.Screen name="Exports" component={ExportsScreen} />
           <Stack.Screen name="ShiftDetail" component={ShiftDetailScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DateRange } from '../domain/periods';
 import type { ShiftStatus } from '../services/api';
+import type { ClosingShift } from '../services/sync/closeDrafts';
 
 export type EmployeeTabParamList = {
   Shift: undefined;
@@ -31,7 +32,7 @@ export type RootStackParamList = {
   SyncQueue: undefined;
   MyShift: undefined;
   MyHistory: undefined;
-  CloseShift: undefined;
+  CloseShift: { shift: ClosingShift };
   ShiftDetail: { shiftId: string; fromReviewQueue?: boolean };
   /** `photoId` names a photo on the server, `fileName` one that is still on the phone. */
   PhotoViewer: { title: string } & ({ photoId: string } | { fileName: string });

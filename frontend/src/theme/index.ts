@@ -1,3 +1,4 @@
+export * from './banknoteColors';
 export * from './colors';
 export * from './themes';
 export * from './tokens';

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { resetFakeCamera } from './fakeCamera';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -21,8 +23,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
 jest.mock('expo-network', () => jest.requireActual('./fakeNetwork'));
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(resetFakeCamera);

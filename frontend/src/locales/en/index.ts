@@ -1,5 +1,6 @@
 import { audit } from './audit';
 import { auth } from './auth';
+import { camera } from './camera';
 import { cashBook } from './cashBook';
 import { closeShift } from './closeShift';
 import { common } from './common';
@@ -18,6 +19,7 @@ import { sync } from './sync';
 export const en = {
   audit,
   auth,
+  camera,
   cashBook,
   closeShift,
   common,

@@ -1,9 +1,117 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components';
+import { EmptyState, PagedList, Screen } from '../../components';
+import { getIsoDate, getPeriodRange, getPresetRange, isSameRange } from '../../domain/periods';
+import type { DateRange } from '../../domain/periods';
+import { useClock } from '../../hooks/useClock';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../hooks/useMe';
+import { useOwnCorrectionRequests } from '../../hooks/useOwnCorrectionRequests';
+import { useOwnHours } from '../../hooks/useOwnHours';
+import { useShifts } from '../../hooks/useShifts';
+import { useSyncQueue } from '../../hooks/useSyncQueue';
+import { mergeHistoryEntries, type HistoryEntry } from './history/historyEntries';
+import { HistoryRow } from './history/HistoryRow';
+import { HoursSheet } from './history/HoursSheet';
+import { MonthCard } from './history/MonthCard';
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.History')} />;
+  const navigation = useNavigation();
+  const { formatDateRange, formatHours } = useFormat();
+  const { member, role } = useSession();
+  const { query, items } = useShifts({ member_id: member.id });
+  const { operations } = useSyncQueue();
+  const hours = useOwnHours();
+  const correctionRequests = useOwnCorrectionRequests();
+  const today = useClock(getIsoDate);
+  const [isHoursSheetOpen, setIsHoursSheetOpen] = useState(false);
+  const entries = mergeHistoryEntries(items, operations);
+
+  function getWeekTitle({ clockInAt }: HistoryEntry): string {
+    const range = getPeriodRange('week', getIsoDate(clockInAt));
+    const preset = (['thisWeek', 'lastWeek'] as const).find((name) =>
+      isSameRange(range, getPresetRange(name, today)),
+    );
+    return preset ? t(`common.dates.${preset}`) : formatDateRange(range);
+  }
+
+  function getWeekHours({ clockInAt }: HistoryEntry): string | undefined {
+    const { shiftCount, hoursHundredths } = hours.getTotal('week', getIsoDate(clockInAt));
+    return hours.query.data && shiftCount > 0 ? formatHours(hoursHundredths) : undefined;
+  }
+
+  function openTimesheet(range: DateRange): void {
+    setIsHoursSheetOpen(false);
+    navigation.navigate('Exports', { range, ownTimesheet: true });
+  }
+
+  function openShiftScreen(): void {
+    if (role === 'employee') navigation.navigate('EmployeeTabs', { screen: 'Shift' });
+    else navigation.navigate('MyShift', undefined, { pop: true });
+  }
+
+  return (
+    <Screen
+      title={t(role === 'employee' ? 'common.tabs.History' : 'employee.history.ownTitle')}
+      scrollable={false}
+      actions={[
+        {
+          icon: 'file-document-outline',
+          label: t('employee.history.timesheet'),
+          onPress: () => openTimesheet(getPeriodRange('month', today)),
+        },
+      ]}
+    >
+      <PagedList
+        separateCards
+        query={query}
+        items={entries}
+        getKey={(entry) => entry.clientId}
+        getSectionTitle={getWeekTitle}
+        getSectionDetail={getWeekHours}
+        onRefresh={() => Promise.all([query.refetch(), hours.query.refetch()])}
+        offlineTitle={t('employee.history.offlineTitle')}
+        header={
+          hours.query.data &&
+          entries.length > 0 && (
+            <MonthCard
+              date={today}
+              total={hours.getTotal('month', today)}
+              onPress={() => setIsHoursSheetOpen(true)}
+            />
+          )
+        }
+        renderItem={(entry) => (
+          <HistoryRow
+            entry={entry}
+            correctionRequest={correctionRequests.find(
+              ({ shift_id }) => entry.source === 'server' && shift_id === entry.shift.id,
+            )}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="history"
+            title={t('employee.history.emptyTitle')}
+            message={t('employee.history.emptyMessage')}
+            action={{
+              icon: 'login',
+              label: t('employee.history.goToShift'),
+              onPress: openShiftScreen,
+            }}
+          />
+        }
+      />
+      {isHoursSheetOpen && (
+        <HoursSheet
+          hours={hours}
+          onSelectRange={openTimesheet}
+          onDismiss={() => setIsHoursSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }

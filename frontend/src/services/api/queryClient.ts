@@ -7,7 +7,7 @@ const STALE_TIME_MS = 60_000;
 
 /** These rarely change, and live events and every reconnect invalidate them. */
 const LOOKUP_OPERATION_IDS: OperationId[] = ['getMe', 'listMembers', 'listShops'];
-const LOOKUP_STALE_TIME_MS = 30 * 60_000;
+export const LOOKUP_STALE_TIME_MS = 30 * 60_000;
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({

@@ -1,0 +1,89 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { CameraAccess } from '../../hooks/useCameraAccess';
+import { spacing } from '../../theme';
+import { Button } from '../buttons/Button';
+import { EmptyState } from '../feedback/EmptyState';
+import { Viewfinder } from './Viewfinder';
+
+interface PhotoCameraProps {
+  access: CameraAccess;
+  /** Explains what the photo is for when the permission is refused. */
+  refusedMessage: string;
+  /** Receives the temporary file of the picture. A rejection is shown over the viewfinder. */
+  onCapture(uri: string): Promise<void>;
+}
+
+function CenteredScrollView({ children }: PropsWithChildren): ReactNode {
+  return <ScrollView contentContainerStyle={styles.centered}>{children}</ScrollView>;
+}
+
+/** Fills its parent with the viewfinder, or with the reason why there is none. */
+export function PhotoCamera({ access, refusedMessage, onCapture }: PhotoCameraProps): ReactNode {
+  const { t } = useTranslation();
+  const [hasMountError, setHasMountError] = useState(false);
+
+  if (access.status === 'refused') {
+    return (
+      <CenteredScrollView>
+        <EmptyState
+          compact
+          icon="camera-off-outline"
+          tone="warning"
+          title={t('camera.refusedTitle')}
+          message={refusedMessage}
+          action={{
+            variant: 'outlined',
+            icon: 'cog-outline',
+            label: t('common.actions.openSettings'),
+            onPress: access.openSettings,
+          }}
+        />
+        {access.canAskAgain && (
+          <Button variant="text" label={t('camera.allow')} onPress={access.requestAccess} />
+        )}
+      </CenteredScrollView>
+    );
+  }
+
+  if (hasMountError) {
+    return (
+      <CenteredScrollView>
+        <EmptyState
+          compact
+          icon="camera-off-outline"
+          tone="warning"
+          title={t('camera.mountErrorTitle')}
+          message={t('camera.mountErrorMessage')}
+          action={{
+            variant: 'outlined',
+            icon: 'refresh',
+            label: t('common.actions.retry'),
+            onPress: () => setHasMountError(false),
+          }}
+        />
+      </CenteredScrollView>
+    );
+  }
+
+  return (
+    <Viewfinder
+      isEnabled={access.status === 'granted'}
+      onCapture={onCapture}
+      onMountError={() => setHasMountError(true)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.gutter,
+  },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { KeyFigure } from '../../../components';
+import { parseQuantity } from '../../../domain/banknoteQuantity';
+import { calculateCountedCash } from '../../../domain/shiftTotals';
+import { useFormat } from '../../../hooks/useFormat';
+import { coinsSchema, createBanknotes, type CloseShiftControl } from './closeShiftSchema';
+
+export function CountedTotal({ control }: { control: CloseShiftControl }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const [quantities, coins] = useWatch({ control, name: ['quantities', 'coins'] });
+  const countedCents = calculateCountedCash(
+    createBanknotes(quantities.map(parseQuantity)),
+    coinsSchema.safeParse(coins).data ?? 0,
+  );
+  return (
+    <KeyFigure
+      variant="heading"
+      label={t('closeShift.count.total')}
+      value={formatAmount(countedCents, { currency: true })}
+    />
+  );
+}

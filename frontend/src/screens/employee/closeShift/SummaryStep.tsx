@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  LinkButton,
+  ListRow,
+  Notice,
+  RowGroup,
+  TextField,
+} from '../../../components';
+import { parseDecimal } from '../../../domain/money';
+import { getDurationLevel } from '../../../domain/shiftDuration';
+import { calculateShiftTotals } from '../../../domain/shiftTotals';
+import { useClock } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSession } from '../../../hooks/useMe';
+import type { OpeningFloat } from '../../../hooks/useOpeningFloat';
+import { useStoredPhotoSource } from '../../../hooks/usePhoto';
+import type { CloseDraft, CloseStep } from '../../../services/sync/closeDrafts';
+import { CashFiguresCard } from './CashFiguresCard';
+import { createBanknotes, figuresSchema, type CloseShiftFormHandle } from './closeShiftSchema';
+import { DifferenceCard } from './DifferenceCard';
+import { StepScreen } from './StepScreen';
+import { useSubmitClose } from './useSubmitClose';
+
+interface SummaryStepProps {
+  form: CloseShiftFormHandle;
+  draft: Pick<CloseDraft, 'shift' | 'startedAt'> & { photoFileName: string };
+  openingFloat: OpeningFloat;
+  onSelectStep(step: CloseStep): void;
+  onQueued(): Promise<void>;
+}
+
+export function SummaryStep({ draft, onSelectStep, ...props }: SummaryStepProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAmount, formatDateTime, formatHours, formatTimeRange } = useFormat();
+  const { member, business } = useSession();
+  const { form } = props;
+  const { shift, startedAt, photoFileName } = draft;
+  const { openingFloat, isShiftOpen, onSubmit, isSubmitting, errorMessage } = useSubmitClose({
+    ...props,
+    shift,
+    photoFileName,
+  });
+  const photoSource = useStoredPhotoSource(photoFileName);
+  const nowMs = useClock(Number);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const figures = figuresSchema.parse(form.getValues());
+  const toleranceCents = parseDecimal(business.tolerance_srd);
+  const totals = calculateShiftTotals({
+    openingFloatCents: openingFloat.cents,
+    balanceCents: figures.balance,
+    banknotes: createBanknotes(figures.quantities),
+    coinsCents: figures.coins,
+    durationMs: nowMs - Date.parse(shift.clockInAt),
+    wageCents: parseDecimal(member.hourly_wage_srd),
+    toleranceCents,
+  });
+  const hours = formatHours(totals.hoursHundredths);
+  // A force-close has already set the hours, so no duration limit applies after it.
+  const durationLevel = isShiftOpen ? getDurationLevel(shift.clockInAt, nowMs) : 'normal';
+  const previousCountAt = openingFloat.parts.previous_count?.counted_at;
+
+  return (
+    <StepScreen
+      step="summary"
+      footer={
+        <>
+          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+          <Button
+            icon="check"
+            label={t('common.actions.submit')}
+            loading={isSubmitting}
+            onPress={durationLevel === 'long' ? () => setIsConfirming(true) : onSubmit}
+          />
+        </>
+      }
+    >
+      {!isShiftOpen && <Notice tone="info" message={t('closeShift.summary.shiftEnded')} />}
+      {durationLevel === 'overdue' && (
+        <Notice tone="warning" message={t('closeShift.summary.overdue')} />
+      )}
+      {previousCountAt && Date.parse(previousCountAt) > Date.parse(startedAt) && (
+        <Notice
+          tone="warning"
+          message={t('closeShift.summary.countedSince', { time: formatDateTime(previousCountAt) })}
+        />
+      )}
+      <DifferenceCard
+        totals={totals}
+        toleranceCents={toleranceCents}
+        openingFloat={openingFloat}
+        onRecount={() => onSelectStep('count')}
+      />
+      <CashFiguresCard
+        openingFloat={openingFloat}
+        balanceCents={figures.balance}
+        totals={totals}
+        onSelectStep={onSelectStep}
+      />
+      <RowGroup>
+        <ListRow
+          leading={
+            <Image source={photoSource} style={{ width: 56, height: 56, borderRadius: 12 }} />
+          }
+          title={`${t('common.figures.commission')} ${formatAmount(figures.commission)}`}
+          subtitle={
+            isShiftOpen ? `${formatTimeRange(shift.clockInAt, nowMs)} · ${hours}` : shift.shopName
+          }
+          onPress={() =>
+            navigation.navigate('PhotoViewer', {
+              title: t('closeShift.photo.title'),
+              fileName: photoFileName,
+            })
+          }
+          action={
+            <LinkButton
+              label={t('closeShift.photo.retake')}
+              onPress={() => onSelectStep('photo')}
+            />
+          }
+        />
+      </RowGroup>
+      <Card>
+        <TextField
+          multiline
+          control={form.control}
+          name="note"
+          label={t('common.fields.note')}
+          placeholder={t('closeShift.summary.notePlaceholder')}
+        />
+      </Card>
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('closeShift.longShift.title')}
+          message={t('closeShift.longShift.message', {
+            time: formatDateTime(shift.clockInAt),
+            hours,
+          })}
+          confirmLabel={t('closeShift.longShift.confirm')}
+          onConfirm={() => {
+            setIsConfirming(false);
+            onSubmit();
+          }}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </StepScreen>
+  );
+}

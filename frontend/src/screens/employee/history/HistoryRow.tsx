@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DateColumn, ListRow, ShiftStatusBadge, SyncBadge } from '../../../components';
+import { getDifferenceColor, getShiftDisplayStatus } from '../../../domain/shiftStatus';
+import { useFormat, type DecimalValue } from '../../../hooks/useFormat';
+import type { CorrectionRequestResponse } from '../../../services/api';
+import { CorrectionNotice } from '../CorrectionNotice';
+import type { HistoryEntry } from './historyEntries';
+
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  correctionRequest?: CorrectionRequestResponse;
+}
+
+export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAmount, formatHours, formatTime, formatTimeRange } = useFormat();
+  const { clockInAt } = entry;
+
+  function formatDuration(clockOutAt?: string | null, hours?: DecimalValue | null): string {
+    if (!clockOutAt) return t('employee.since', { time: formatTime(clockInAt) });
+    return `${formatTimeRange(clockInAt, clockOutAt)} · ${formatHours(hours ?? 0)}`;
+  }
+
+  if (entry.source === 'queue') {
+    const { operation } = entry;
+    const close = operation.kind === 'close' ? operation : undefined;
+    // The difference is provisional, so it is never red.
+    return (
+      <ListRow
+        leading={<DateColumn date={clockInAt} />}
+        title={operation.shopName}
+        subtitle={formatDuration(close?.request.clock_out_at, close?.totals.hoursHundredths)}
+        value={close && formatAmount(close.totals.differenceCents, { signed: true })}
+        badge={<SyncBadge status={operation.status} />}
+        onPress={() => navigation.navigate('SyncQueue')}
+      />
+    );
+  }
+
+  const { shift } = entry;
+  const difference = shift.adjusted_difference_srd;
+  const openDetail = (): void => navigation.navigate('ShiftDetail', { shiftId: shift.id });
+  return (
+    <>
+      <ListRow
+        leading={<DateColumn date={clockInAt} />}
+        title={shift.shop_name}
+        subtitle={formatDuration(shift.clock_out_at, shift.adjusted_hours)}
+        value={difference ? formatAmount(difference, { signed: true }) : undefined}
+        valueColor={getDifferenceColor(shift)}
+        badge={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
+        onPress={openDetail}
+      />
+      {correctionRequest && (
+        <CorrectionNotice banner request={correctionRequest} onPress={openDetail} />
+      )}
+    </>
+  );
+}

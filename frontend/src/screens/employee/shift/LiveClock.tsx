@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { KeyFigure } from '../../../components';
+import { formatElapsedTime } from '../../../domain/dateFormat';
+import { getIsoDate, getTimeOfDay } from '../../../domain/periods';
+import { useClock } from '../../../hooks/useClock';
+import { useFormat } from '../../../hooks/useFormat';
+import type { OpenShift } from '../../../services/sync/openShift';
+
+export function WallClock(): ReactNode {
+  const { formatDate } = useFormat();
+  const time = useClock(getTimeOfDay);
+  const today = useClock(getIsoDate);
+  return (
+    <KeyFigure
+      centered
+      variant="clock"
+      color="onAppBar"
+      value={time}
+      caption={formatDate(today, 'long')}
+    />
+  );
+}
+
+export function ElapsedClock({ openShift }: { openShift: OpenShift }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime, formatDateTime } = useFormat();
+  const { shopName, clockInAt } = openShift;
+  const nowMs = useClock(Number);
+  const isSameDay = getIsoDate(clockInAt) === getIsoDate(nowMs);
+  return (
+    <KeyFigure
+      centered
+      variant="clock"
+      color="onAppBar"
+      label={t('employee.atWork', { shopName })}
+      value={formatElapsedTime(nowMs - Date.parse(clockInAt))}
+      caption={t('employee.since', {
+        time: isSameDay ? formatTime(clockInAt) : formatDateTime(clockInAt),
+      })}
+    />
+  );
+}

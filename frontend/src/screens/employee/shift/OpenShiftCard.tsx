@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, Notice, Row, SyncBadge, Text } from '../../../components';
+import { getDurationLevel } from '../../../domain/shiftDuration';
+import { useClock } from '../../../hooks/useClock';
+import { useErrorCodeMessage } from '../../../hooks/useErrorMessage';
+import { useSession } from '../../../hooks/useMe';
+import type { OpenShift } from '../../../services/sync/openShift';
+
+interface OpenShiftCardProps {
+  openShift: OpenShift;
+  hasDraft: boolean;
+}
+
+export function OpenShiftCard({ openShift, hasDraft }: OpenShiftCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useSession();
+  const getErrorCodeMessage = useErrorCodeMessage();
+  const { shift: serverShift, queuedClockIn, ...shift } = openShift;
+  const isOverdue = useClock((nowMs) => getDurationLevel(shift.clockInAt, nowMs)) === 'overdue';
+  const refusalCode = queuedClockIn?.status === 'failed' ? queuedClockIn.lastError : null;
+  const draftState = hasDraft ? 'resume' : 'start';
+  const state = isOverdue ? 'overdue' : draftState;
+
+  return (
+    <Card variant="main">
+      <Row>
+        <Column fill>
+          <Text role="heading" variant="title">
+            {t(isOverdue ? 'employee.overdueTitle' : 'employee.clockedIn')}
+          </Text>
+        </Column>
+        {queuedClockIn && <SyncBadge status={queuedClockIn.status} />}
+      </Row>
+      {refusalCode && (
+        <Notice
+          tone="error"
+          message={getErrorCodeMessage(refusalCode)}
+          value={t('employee.view')}
+          onPress={() => navigation.navigate('SyncQueue')}
+        />
+      )}
+      <Text color="onSurfaceVariant">{t(`employee.openShift.${state}.message`)}</Text>
+      {isOverdue && role === 'owner' && serverShift && (
+        <Button
+          label={t('employee.viewShift')}
+          onPress={() => navigation.navigate('ShiftDetail', { shiftId: serverShift.id })}
+        />
+      )}
+      <Button
+        variant={isOverdue ? 'outlined' : 'filled'}
+        icon="cash-check"
+        label={t(`employee.openShift.${state}.action`)}
+        onPress={() => navigation.navigate('CloseShift', { shift })}
+      />
+    </Card>
+  );
+}
