@@ -1,6 +1,10 @@
 import { expect, test } from './support';
 
-test('signs a member out at once when the owner deactivates them', async ({ owner, employee, openApp }) => {
+test('signs a member out at once when the owner deactivates them', async ({
+  owner,
+  employee,
+  openApp,
+}) => {
   const employeePage = await openApp(employee);
   await expect(employeePage.getByRole('tab', { name: 'History' })).toBeVisible();
   const page = await openApp(owner);
@@ -25,7 +29,11 @@ test('shows an added shop on the Dashboard', async ({ owner, openApp }) => {
   await expect(page.getByText('Commission in 2 shops')).toBeVisible();
 });
 
-test('lets a manager rename an employee without being signed out', async ({ manager, employee, openApp }) => {
+test('lets a manager rename an employee without being signed out', async ({
+  manager,
+  employee,
+  openApp,
+}) => {
   const page = await openApp(manager);
   await page.getByRole('tab', { name: 'Staff' }).click();
   await page.getByRole('button', { name: employee.member.display_name }).click();

@@ -1,6 +1,9 @@
 import { createEmail, expect, readSignInCode, test } from '../support';
 
-test('check 2: an invited employee signs in and can pick the assigned shop', async ({ owner, openApp }) => {
+test('check 2: an invited employee signs in and can pick the assigned shop', async ({
+  owner,
+  openApp,
+}) => {
   const email = createEmail();
   const ownerPage = await openApp(owner);
   await ownerPage.getByRole('tab', { name: 'Staff' }).click();

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { createLongValueBusiness, expect, failRequests, goOffline, holdRequests, scene, signInDemoUser } from '../support';
+import {
+  createLongValueBusiness,
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  scene,
+  signInDemoUser,
+} from '../support';
 
 async function openReports(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('common.tabs.Reports') }).click();

@@ -24,7 +24,7 @@ interface BarChartProps {
 }
 
 const PLOT_HEIGHT = 132;
-const MARGIN = { top: 8, bottom: 22, left: 42 };
+const MARGIN = { top: 8, right: 4, bottom: 22, left: 42 };
 const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 6.5;
 const MIN_LABEL_WIDTH = 20;
@@ -47,7 +47,7 @@ export function BarChart({ label, bars, formatValue, formatTick }: BarChartProps
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedBar = bars.find((bar) => bar.key === selectedKey) ?? findLargestBar(bars);
 
-  const plotWidth = width - MARGIN.left;
+  const plotWidth = width - MARGIN.left - MARGIN.right;
   const layout = calculateBarChartLayout(
     bars.map((bar) => bar.value),
     { width: plotWidth, height: PLOT_HEIGHT },
@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     left: MARGIN.left,
-    right: 0,
+    right: MARGIN.right,
     flexDirection: 'row',
   },
   column: { flex: 1 },

@@ -13,8 +13,8 @@ export const reports = {
   },
   previousResult: {
     day: 'The day before',
-    week: 'The week before',
-    month: 'The month before',
+    week: 'Whole week before',
+    month: 'Whole month before',
   },
   change: 'Change {{amount}}',
   differenceBeforeAdjustments: 'Before adjustments the difference was {{amount}}.',

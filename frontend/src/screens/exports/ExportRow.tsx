@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { Icon, LinkButton, ListRow, Notice } from '../../components';
+import { Button, Icon, LinkButton, ListRow, Notice } from '../../components';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFileExport, type DownloadProgress } from '../../hooks/useFileExport';
 import type { ExportRequest } from '../../services/api/exportFiles';
@@ -65,10 +65,11 @@ export function ExportRow({ title, subtitle, leading, request }: ExportRowProps)
       />
       {state.status === 'failed' && (
         <View style={styles.status}>
-          <Notice
-            tone="warning"
-            message={getErrorMessage(state.error)}
-            value={t('common.actions.retry')}
+          <Notice tone="warning" message={getErrorMessage(state.error)} />
+          <Button
+            variant="outlined"
+            icon="refresh"
+            label={t('common.actions.retry')}
             onPress={() => void startExport()}
           />
         </View>
@@ -78,5 +79,5 @@ export function ExportRow({ title, subtitle, leading, request }: ExportRowProps)
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+  status: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, FigureRow, KeyFigure, StatGrid, Text } from '../../../components';
 import { parseDecimal } from '../../../domain/money';
-import type { Period } from '../../../domain/periods';
+import { getToday, type Period } from '../../../domain/periods';
 import { useFormat } from '../../../hooks/useFormat';
 import type { CategoryTotal, ReportResponse, Totals } from '../../../services/api';
 import { spacing } from '../../../theme';
@@ -19,6 +19,9 @@ export function NetResultCard({ report, period }: NetResultCardProps): ReactNode
   const { totals } = report;
   const netResult = parseDecimal(totals.net_result_srd);
   const previousNetResult = parseDecimal(report.previous_net_result_srd);
+  const change = formatAmount(netResult - previousNetResult, { signed: true });
+  // A running period would always look worse than the whole one before it.
+  const hasEnded = report.end_date < getToday();
   return (
     <Card gap={spacing.sm}>
       <KeyFigure
@@ -43,9 +46,7 @@ export function NetResultCard({ report, period }: NetResultCardProps): ReactNode
       <FigureRow
         label={t(`reports.previousResult.${period}`)}
         value={formatAmount(previousNetResult)}
-        detail={t('reports.change', {
-          amount: formatAmount(netResult - previousNetResult, { signed: true }),
-        })}
+        detail={hasEnded ? t('reports.change', { amount: change }) : undefined}
       />
     </Card>
   );

@@ -1,0 +1,137 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+
+import { addPeriods, getPeriodRange, getToday } from '../../../src/domain/periods';
+import { ReportsScreen } from '../../../src/screens/admin/reports/ReportsScreen';
+import type { ReportResponse } from '../../../src/services/api';
+import { buildMe, buildTotals, FakeApiServer, renderScreen, SHOP_ID } from '../../support';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const totals = buildTotals({
+  shift_count: 2,
+  commission_srd: '2500.00',
+  hours: '16.00',
+  labor_cost_srd: '800.00',
+  expenses_srd: '300.00',
+  net_result_srd: '1400.00',
+  shortage_srd: '-100.00',
+  overage_srd: '10.00',
+  difference_srd: '-90.00',
+  adjusted_difference_srd: '-90.00',
+});
+
+const report: ReportResponse = {
+  start_date: '2025-03-01',
+  end_date: '2025-03-31',
+  totals,
+  daily_totals: [
+    { date: '2025-03-01', totals: buildTotals({ commission_srd: '500.00' }) },
+    { date: '2025-03-02', totals: buildTotals({ commission_srd: '2000.00', hours: '9.50' }) },
+  ],
+  shop_totals: [{ shop_id: SHOP_ID, shop_name: 'Centrum', totals }],
+  category_totals: [{ category: 'supplies', expenses_srd: '300.00' }],
+  previous_net_result_srd: '1000.00',
+};
+
+async function renderReports(response = report, language: 'en' | 'nl' = 'en') {
+  const api = new FakeApiServer();
+  api.respond('getReport', response);
+  const phone = await renderScreen(ReportsScreen, { api, me: buildMe('owner'), language });
+  await screen.findByTestId('net-result');
+  return phone;
+}
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+it('compares a finished period with the one before', async () => {
+  await renderReports();
+
+  expect(screen.getByText('Change +400.00')).toBeOnTheScreen();
+});
+
+it('shows no change while the period is running', async () => {
+  await renderReports({ ...report, end_date: getToday() });
+
+  expect(screen.queryByText(/^Change/)).toBeNull();
+});
+
+it('requests the previous month on Previous', async () => {
+  const { api } = await renderReports();
+  const { startDate } = getPeriodRange('month', addPeriods('month', getToday(), -1));
+
+  pressButton('Previous month');
+
+  await waitFor(() =>
+    expect(api.getRequests('getReport').at(-1)?.query).toEqual({
+      period: 'month',
+      date: startDate,
+    }),
+  );
+});
+
+it('does not step past the current period', async () => {
+  await renderReports();
+
+  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
+it('shows the value of a tapped bar', async () => {
+  await renderReports();
+
+  pressButton('Sat 1 Mar: SRD 500.00');
+
+  expect(screen.getByText('SRD 500.00')).toBeOnTheScreen();
+});
+
+it('draws the chosen measure', async () => {
+  await renderReports();
+
+  pressButton('Show in the chart: Commission');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Hours' }));
+
+  expect(await screen.findByRole('button', { name: 'Sun 2 Mar: 9.50 h' })).toBeOnTheScreen();
+});
+
+it('replaces loaded figures with the offline message when the connection drops', async () => {
+  const phone = await renderReports();
+
+  await phone.setOnline(false);
+
+  expect(await screen.findByText('Connect to load reports')).toBeOnTheScreen();
+  expect(screen.queryByTestId('net-result')).toBeNull();
+});
+
+it('shares the report as text in Dutch', async () => {
+  const { adapters } = await renderReports(report, 'nl');
+
+  pressButton('Rapport delen');
+  fireEvent.press(await screen.findByRole('button', { name: 'Delen' }));
+
+  await waitFor(() =>
+    expect(adapters.shareSheet.shareText).toHaveBeenCalledWith(`*Demo Retail*
+maart 2025 · Alle winkels
+
+Commissie: SRD 2.500,00
+Loonkosten: SRD 800,00 (16,00 uur)
+Uitgaven: SRD 300,00
+- Winkelbenodigdheden: SRD 300,00
+*Nettoresultaat: SRD 1.400,00*
+
+Tekort: SRD −100,00
+Over: SRD +10,00
+Kasverschil: SRD −90,00`),
+  );
+});
+
+it('copies the report text', async () => {
+  await renderReports();
+
+  pressButton('Share report');
+  fireEvent.press(await screen.findByRole('button', { name: 'Copy' }));
+
+  await screen.findByText('Report copied');
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith(
+    expect.stringContaining('*Net result: SRD 1,400.00*'),
+  );
+});
