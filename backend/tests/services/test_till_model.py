@@ -7,7 +7,7 @@ from decimal import Decimal
 from functools import partial
 
 import pytest
-from hypothesis import HealthCheck, given, seed, settings
+from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis import strategies as st
 
 from tests.support.api_user import ApiUser, assert_fields, create_client_id
@@ -192,9 +192,14 @@ async def check_against_model(client, mailer, counts, movements, random):
 async def test_any_arrival_order_matches_the_model(client, mailer):
     loop = asyncio.get_running_loop()
 
+    # No shrinking: each attempt replays a whole example, which would take minutes.
     @seed(20250901)
     @settings(
-        max_examples=20, deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow]
+        max_examples=20,
+        deadline=None,
+        database=None,
+        phases=[Phase.generate],
+        suppress_health_check=[HealthCheck.too_slow],
     )
     @given(count_lists, movement_lists, st.randoms(use_true_random=True))
     def check_example(counts, movements, random):
