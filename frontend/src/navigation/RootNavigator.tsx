@@ -4,6 +4,11 @@ import type { ReactNode } from 'react';
 import { ScreenBannerContext } from '../components';
 import { useAuth } from '../contexts/AuthContext';
 import { useMe } from '../hooks/useMe';
+import { AuditLogScreen } from '../screens/admin/audit/AuditLogScreen';
+import { CashBookScreen } from '../screens/admin/cashBook/CashBookScreen';
+import { ExpenseDetailScreen } from '../screens/admin/expenses/ExpenseDetailScreen';
+import { ExpenseFormScreen } from '../screens/admin/expenses/ExpenseFormScreen';
+import { ReceiptCameraScreen } from '../screens/admin/expenses/ReceiptCameraScreen';
 import { ReviewQueueScreen } from '../screens/admin/review/ReviewQueueScreen';
 import { MemberFormScreen } from '../screens/admin/staff/MemberFormScreen';
 import { StaffReportScreen } from '../screens/admin/staffReport/StaffReportScreen';
@@ -11,6 +16,7 @@ import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { CashMovementFormScreen } from '../screens/cashMovement/CashMovementFormScreen';
 import { CloseShiftScreen } from '../screens/employee/CloseShiftScreen';
 import { HistoryScreen } from '../screens/employee/HistoryScreen';
 import { ShiftScreen } from '../screens/employee/ShiftScreen';
@@ -61,6 +67,11 @@ function RootStack({ access }: { access: Access }): ReactNode {
           <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
           <Stack.Screen name="MemberForm" component={MemberFormScreen} />
           <Stack.Screen name="StaffReport" component={StaffReportScreen} />
+          <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+          <Stack.Screen name="ReceiptCamera" component={ReceiptCameraScreen} />
+          <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
+          <Stack.Screen name="CashBook" component={CashBookScreen} />
+          <Stack.Screen name="AuditLog" component={AuditLogScreen} />
           <Stack.Screen name="MyShift" component={ShiftScreen} />
           <Stack.Screen name="MyHistory" component={HistoryScreen} />
         </Stack.Group>
@@ -71,6 +82,7 @@ function RootStack({ access }: { access: Access }): ReactNode {
           <Stack.Screen name="Exports" component={ExportsScreen} />
           <Stack.Screen name="ShiftDetail" component={ShiftDetailScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="CashMovementForm" component={CashMovementFormScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       )}

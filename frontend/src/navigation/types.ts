@@ -16,7 +16,8 @@ export type AdminTabParamList = {
   Shifts:
     | { shopId?: string; memberId?: string; status?: ShiftStatus; range?: DateRange | null }
     | undefined;
-  Expenses: { shopId?: string; range?: DateRange } | undefined;
+  /** `range` as in `Shifts`. */
+  Expenses: { shopId?: string; range?: DateRange | null } | undefined;
   Reports: undefined;
   Staff: { section?: 'people' | 'shops' } | undefined;
 };
@@ -41,7 +42,11 @@ export type RootStackParamList = {
   CashBook: { shopId: string };
   CashMovementForm: { shopId: string; isStartingCash?: boolean };
   /** `expenseId` edits that expense; `repeatExpenseId` prefills a new one from it. */
-  ExpenseForm: { expenseId?: string; repeatExpenseId?: string; shopId?: string } | undefined;
+  ExpenseForm:
+    | { expenseId?: string; repeatExpenseId?: string; shopId?: string; capturedFileName?: string }
+    | undefined;
+  /** Returns to `ExpenseForm` with `capturedFileName`. */
+  ReceiptCamera: undefined;
   ExpenseDetail: { expenseId: string };
   /** Without `memberId` the form invites a new member. */
   MemberForm: { memberId?: string } | undefined;

@@ -11,7 +11,7 @@ interface DiscardGuard {
 }
 
 /** Asks before any navigation, Android's back button included, removes a screen with unsaved input. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowed = useRef(false);
@@ -26,6 +26,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       <DiscardDialog
         onDiscard={() => {
           setBlockedAction(null);
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }}
         onDismiss={() => setBlockedAction(null)}

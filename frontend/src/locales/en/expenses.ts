@@ -1,1 +1,46 @@
-export const expenses = {};
+export const expenses = {
+  add: 'Add expense',
+  total: 'Total · {{period}}',
+  totalIncludesQueued: 'Includes {{amount}} that is waiting to sync.',
+  emptyTitle: 'No expenses in this period',
+  emptyMessage: 'Add rent, utilities and other costs, so that your net result is complete.',
+  offlineTitle: 'Connect to load expenses',
+  queuedOnly: 'These are only the expenses on this phone. The others could not be loaded.',
+  receipt: 'Receipt photo',
+  paidFromTill: 'Paid from the till',
+  fromTill: 'From the till',
+  form: {
+    addTitle: 'New expense',
+    editTitle: 'Edit expense',
+    repeatTitle: 'Repeat expense',
+    repeatHint: 'A copy of the expense of {{date}}, dated today.',
+    repeatTillHint: 'A copy of the expense of {{date}}, dated today and paid from the till again.',
+    restored: 'This is what you entered earlier. It has not been saved yet.',
+    editNeedsConnection: 'Saving a change needs internet. What you entered stays here.',
+    tillHint: 'Taken off the next opening float',
+    earlierDateHint:
+      'This expense has another date. Choose when the cash left the till, so that no count shows a false difference.',
+    receiptOptional: 'Optional',
+    addReceipt: 'Add receipt photo',
+    retake: 'Retake',
+    retakeReceipt: 'Retake receipt photo',
+    removeReceipt: 'Remove receipt photo',
+    cameraRefused: 'Allow the camera to photograph the receipt, or go back and save without one.',
+    save: 'Save expense',
+    saved: 'Expense saved',
+  },
+  detail: {
+    title: 'Expense',
+    paidAt: 'Yes, {{time}}',
+    bookedAt: 'Booked',
+    notFromTill: 'No',
+    changes: 'Changes',
+    repeat: 'Repeat for this month',
+    voidTitle: 'Void this expense?',
+    voidMessage:
+      'It stays in the list, struck through, and no longer counts in any total. This cannot be undone.',
+    voidTillMessage:
+      'It stays in the list, struck through, and no longer counts in any total. The amount counts as being in the till again. This cannot be undone.',
+    voided: 'Expense voided',
+  },
+};

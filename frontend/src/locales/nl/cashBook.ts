@@ -21,7 +21,7 @@ export const cashBook: typeof english = {
     recordedBy: 'Geboekt door',
     unconfirmedHint: 'Dit telt al mee in de kas. Bevestig het als het klopt, of maak het ongeldig.',
     ownUnconfirmedHint: 'U heeft dit geboekt, dus de eigenaar of een andere manager bevestigt het.',
-    ownCountHint:
+    ownFloatHint:
       'Dit raakt uw eigen telling. Alleen de eigenaar of een andere manager kan het ongeldig maken.',
     fromAdjustment: 'Geboekt bij een correctie op een telling.',
     openExpense: 'Uitgave openen',
@@ -40,7 +40,6 @@ export const cashBook: typeof english = {
     },
     startingCashNote: 'Startgeld',
     startingCashHint: 'Het geld dat voor de eerste shift in de kas zit.',
-    amountAfter: 'Hierna in kas volgens het kasboek: {{amount}}',
     confirmationHint: 'Dit telt meteen mee. De eigenaar of een manager bevestigt het later.',
     expenseHint: 'Iets betaald? Voeg het toe als uitgave, zodat het meetelt in het resultaat.',
     saved: 'Opgeslagen in het kasboek',
@@ -51,6 +50,7 @@ export const cashBook: typeof english = {
     recorded: 'Zoals geboekt, {{time}}',
     beforeCount: 'Voor de telling van {{time}}',
     picked: 'Op een ander moment',
+    day: 'Dag',
     correctsCount: 'De kas is daarna geteld. Het kasverschil van die telling wordt gecorrigeerd.',
     choiceRequired: 'Kies wanneer het geld uit de kas ging.',
     inFuture: 'Dit tijdstip ligt in de toekomst.',

@@ -5,10 +5,11 @@ import { Button, Column, Divider, FigureRow, KeyFigure, Notice, Text } from '../
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useConfirmCashMovement } from '../../../hooks/useCashMovements';
 import { useFormat } from '../../../hooks/useFormat';
+import { useSession } from '../../../hooks/useMe';
 import type { CashMovementResponse } from '../../../services/api';
 import { spacing } from '../../../theme';
 import { describeVoidReason } from './describeVoidReason';
-import { useMovementPermissions } from './useMovementPermissions';
+import { useVoidPermission } from './useVoidPermission';
 
 interface CashMovementDetailsProps {
   movement: CashMovementResponse;
@@ -27,8 +28,12 @@ export function CashMovementDetails({
   const { formatAmount, formatRelativeDate, formatTime } = useFormat();
   const getErrorMessage = useErrorMessage();
   const confirmMovement = useConfirmCashMovement();
-  const { canConfirm, canVoid, precedesOwnCount } = useMovementPermissions(movement);
+  const { member, role } = useSession();
   const { expense_id: expenseId, occurred_at: occurredAt } = movement;
+  const isVoidable = !movement.voided && expenseId === null;
+  const voidPermission = useVoidPermission(movement.shop_id, isVoidable ? movement.id : null);
+  const isOwnAsManager = role === 'manager' && movement.created_by === member.id;
+  const canConfirm = movement.needs_confirmation && !isOwnAsManager;
 
   return (
     <>
@@ -62,7 +67,9 @@ export function CashMovementDetails({
           message={t(`cashBook.movement.${canConfirm ? 'unconfirmedHint' : 'ownUnconfirmedHint'}`)}
         />
       )}
-      {precedesOwnCount && <Text variant="caption">{t('cashBook.movement.ownCountHint')}</Text>}
+      {voidPermission === 'changes_own_float' && (
+        <Text variant="caption">{t('cashBook.movement.ownFloatHint')}</Text>
+      )}
       {confirmMovement.error && (
         <Notice tone="error" message={getErrorMessage(confirmMovement.error)} />
       )}
@@ -79,7 +86,7 @@ export function CashMovementDetails({
           }
         />
       )}
-      {canVoid && (
+      {isVoidable && voidPermission === 'allowed' && (
         <Button
           variant="outlined"
           destructive

@@ -1,9 +1,120 @@
+import { CommonActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../../components';
+import {
+  Card,
+  DateRangeFilter,
+  EmptyState,
+  FilterBar,
+  FilterChip,
+  KeyFigure,
+  Notice,
+  PagedList,
+  Screen,
+} from '../../../components';
+import { getPresetRange } from '../../../domain/periods';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSession } from '../../../hooks/useMe';
+import { useToday } from '../../../hooks/useToday';
+import type { AdminTabParamList } from '../../../navigation/types';
+import { ExpenseRow } from './ExpenseRow';
+import { useExpenseList, type ExpenseListItem } from './useExpenseList';
 
+/** The filters live in the route params, so that a link from another screen can set them. */
 export function ExpensesScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Expenses')} />;
+  const { formatAmount, formatDateRange, formatRelativeDate } = useFormat();
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<AdminTabParamList, 'Expenses'>>();
+  const { shops } = useSession();
+  const shopId = params?.shopId ?? null;
+  const today = useToday();
+  const { range = getPresetRange('thisMonth', today) } = params ?? {};
+  const { query, items, totalCents, pendingCents } = useExpenseList(range, shopId);
+
+  function changeFilters(filters: NonNullable<typeof params>): void {
+    navigation.dispatch(CommonActions.setParams(filters));
+  }
+
+  function openExpense(expense: ExpenseListItem): void {
+    if ('syncStatus' in expense) navigation.navigate('SyncQueue');
+    else navigation.navigate('ExpenseDetail', { expenseId: expense.id });
+  }
+
+  const header = (
+    <>
+      <FilterBar>
+        <DateRangeFilter
+          value={range}
+          onChange={(value) => changeFilters({ range: value })}
+          onClear={() => changeFilters({ range: null })}
+        />
+        <FilterChip
+          label={t('common.fields.shop')}
+          allLabel={t('common.allShops')}
+          placeholder={t('common.allShops')}
+          options={shops.map(({ id, name }) => ({ value: id, label: name }))}
+          value={shopId}
+          onChange={(value) => changeFilters({ shopId: value ?? undefined })}
+        />
+      </FilterBar>
+      {items.length > 0 && totalCents !== null && (
+        <Card>
+          <KeyFigure
+            testID="expense-total"
+            label={t('expenses.total', {
+              period: range ? formatDateRange(range) : t('common.dates.all'),
+            })}
+            value={formatAmount(totalCents, { currency: true })}
+            caption={
+              pendingCents > 0
+                ? t('expenses.totalIncludesQueued', {
+                    amount: formatAmount(pendingCents, { currency: true }),
+                  })
+                : undefined
+            }
+          />
+        </Card>
+      )}
+      {items.length > 0 && query.isError && !query.data && (
+        <Notice tone="info" icon="cloud-off-outline" message={t('expenses.queuedOnly')} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('common.tabs.Expenses')}
+      scrollable={false}
+      fab={{
+        label: t('expenses.add'),
+        onPress: () => navigation.navigate('ExpenseForm', { shopId: params?.shopId }),
+      }}
+    >
+      <PagedList
+        query={query}
+        items={items}
+        getKey={(expense) => expense.client_id}
+        getSectionTitle={(expense) => formatRelativeDate(expense.date)}
+        renderItem={(expense) => (
+          <ExpenseRow
+            expense={expense}
+            shopName={shops.find(({ id }) => id === expense.shop_id)?.name}
+            onPress={() => openExpense(expense)}
+          />
+        )}
+        header={header}
+        empty={
+          <EmptyState
+            icon="receipt-text-outline"
+            title={t('expenses.emptyTitle')}
+            message={t('expenses.emptyMessage')}
+          />
+        }
+        offlineTitle={t('expenses.offlineTitle')}
+        hasFab
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,89 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ExpenseDetailScreen } from '../../../src/screens/admin/expenses/ExpenseDetailScreen';
+import type { ExpenseDetailResponse } from '../../../src/services/api';
+import {
+  buildCashMovement,
+  buildClosedShift,
+  buildExpense,
+  buildMe,
+  buildPage,
+  FakeApiServer,
+  renderScreen,
+} from '../../support';
+import { fillField, pressByRole } from '../../support/interactions';
+import { buildAuditEntry } from '../audit/builders';
+import { buildCountEntry, buildMovementEntry } from '../cashBook/builders';
+
+const EXPENSE_ID = 'expense-1';
+
+async function renderDetail(
+  overrides: Partial<ExpenseDetailResponse> = {},
+  api = new FakeApiServer(),
+  me = buildMe('owner'),
+) {
+  const expense = { ...buildExpense({ id: EXPENSE_ID }), audit_entries: [], ...overrides };
+  api.respond('getExpense', expense);
+  api.respond('voidExpense', expense);
+  const phone = await renderScreen(ExpenseDetailScreen, {
+    api,
+    me,
+    params: { expenseId: EXPENSE_ID },
+  });
+  await screen.findByText('Supplies');
+  return phone;
+}
+
+describe('ExpenseDetailScreen', () => {
+  it('voids with a reason', async () => {
+    const { api } = await renderDetail();
+    await pressByRole('button', 'Void');
+    await fillField('Reason', 'Booked twice');
+    await pressByRole('button', 'Void');
+    await waitFor(() =>
+      expect(api.getRequests('voidExpense')[0]?.body).toEqual({ reason: 'Booked twice' }),
+    );
+  });
+
+  it('offers no edit or void for a voided expense', async () => {
+    await renderDetail({ voided: true, void_reason: 'Booked twice' });
+    expect(screen.getByText('Voided: Booked twice')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^(Edit|Void)$/ })).toBeNull();
+  });
+
+  it('does not let a manager void a till payment before their own count', async () => {
+    const api = new FakeApiServer();
+    const movement = buildCashMovement({ movement_type: 'expense', expense_id: EXPENSE_ID });
+    api.respond(
+      'getCashBook',
+      buildPage([buildCountEntry(buildClosedShift()), buildMovementEntry(movement)]),
+    );
+    await renderDetail(
+      { paid_from_till: true, paid_at: movement.occurred_at },
+      api,
+      buildMe('manager'),
+    );
+    expect(await screen.findByText(/This affects your own count/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
+  });
+
+  it('shows its changes with before and after', async () => {
+    await renderDetail({ audit_entries: [buildAuditEntry()] });
+    expect(screen.getByLabelText(/^Amount: from SRD\s300.00 to SRD\s250.00$/)).toBeVisible();
+  });
+
+  it('opens the receipt', async () => {
+    const { navigate } = await renderDetail({ receipt_photo_id: 'photo-1' });
+    await pressByRole('button', /Receipt photo/);
+    expect(navigate).toHaveBeenCalledWith('PhotoViewer', {
+      title: 'Receipt photo',
+      photoId: 'photo-1',
+    });
+  });
+
+  it('opens the form to repeat the expense', async () => {
+    const { navigate } = await renderDetail();
+    await pressByRole('button', 'Repeat for this month');
+    expect(navigate).toHaveBeenCalledWith('ExpenseForm', { repeatExpenseId: EXPENSE_ID });
+  });
+});

@@ -1,0 +1,12 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressByRole(
+  role: 'button' | 'radio' | 'switch',
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
