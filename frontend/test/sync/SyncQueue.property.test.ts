@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { NewOperation, Operation } from '../../src/services/sync/operations';
 import { findBlocker } from '../../src/services/sync/queueRules';
