@@ -1,10 +1,12 @@
 // Renders the app's icons from frontend/assets/mark.svg.
-// Usage: npx tsx scripts/render-icons.ts [chromium_path]
+// Usage: npx tsx scripts/render-icons.ts
 import { chromium } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-const ASSETS_DIRECTORY = path.join(__dirname, '../frontend/assets');
+import { FRONTEND_DIRECTORY, requireChromiumPath } from './environment';
+
+const ASSETS_DIRECTORY = path.join(FRONTEND_DIRECTORY, 'assets');
 
 const ICONS = [
   { fileName: 'icon.png', size: 1024, markWidth: '66%', background: '#0071AE' },
@@ -13,9 +15,9 @@ const ICONS = [
   { fileName: 'notification-icon.png', size: 96, markWidth: '96%', background: 'transparent' },
 ];
 
-async function renderIcons(executablePath: string | undefined): Promise<void> {
+async function renderIcons(): Promise<void> {
   const mark = await readFile(path.join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: requireChromiumPath() });
   for (const { fileName, size, markWidth, background } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`
@@ -29,4 +31,4 @@ async function renderIcons(executablePath: string | undefined): Promise<void> {
   await browser.close();
 }
 
-void renderIcons(process.argv[2]);
+void renderIcons();

@@ -6,21 +6,16 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.server.accounts import JWT_SECRET
-from dev.server.databases import get_database_name
+from dev.server.databases import get_database_name, load_database_url
 from dev.server.demo.business import DEMO_CODE, DEMO_MEMBERS
 from dev.server.mailers import ConsoleMailer
 from kasklaar.adapters.disk_media_store import DiskMediaStore
 from kasklaar.adapters.mailer import Mailer
 from kasklaar.app import create_app
 from kasklaar.services.sign_in import generate_random_code
-from kasklaar.settings import DatabaseSettings, load_settings
 
 DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
-
-
-def load_database_url() -> str:
-    return str(load_settings(DatabaseSettings).database_url)
 
 
 def get_media_directory(database_url: str) -> Path:

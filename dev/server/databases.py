@@ -11,7 +11,12 @@ from urllib.parse import unquote, urlsplit
 import asyncpg
 
 BACKEND_DIRECTORY = Path(__file__).parents[2] / "backend"
+DEFAULT_DATABASE_URL = "postgresql://postgres@127.0.0.1:5432/kasklaar_dev"
 CONNECT_TIMEOUT_SECONDS = 5
+
+
+def load_database_url() -> str:
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
 
 
 def get_database_name(database_url: str) -> str:

@@ -11,8 +11,8 @@ from fastapi import APIRouter, Response
 from fastapi.staticfiles import StaticFiles
 
 from dev.server.accounts import sign_in_without_code
-from dev.server.app import create_local_app, get_media_directory, load_database_url
-from dev.server.databases import drop_database, replace_database_name
+from dev.server.app import create_local_app, get_media_directory
+from dev.server.databases import drop_database, load_database_url, replace_database_name
 from dev.server.demo.photos import draw_commission_sheet
 from dev.server.mailers import InMemoryMailer
 from dev.server.prepare_database import prepare_database

@@ -2,8 +2,8 @@
 
 import asyncio
 
-from dev.server.app import get_media_directory, load_database_url
-from dev.server.databases import create_database_if_absent, run_alembic
+from dev.server.app import get_media_directory
+from dev.server.databases import create_database_if_absent, load_database_url, run_alembic
 from dev.server.demo.seed import seed_if_empty
 from kasklaar.adapters.disk_media_store import DiskMediaStore
 

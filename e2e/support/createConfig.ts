@@ -1,28 +1,13 @@
 import type { PlaywrightTestConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import {
-  exitWithError,
+  requireChromiumPath,
   PYTHON_ENVIRONMENT,
   requirePythonPath,
   ROOT_DIRECTORY,
 } from '../../scripts/environment';
 import { BASE_URL, EXPORT_DIRECTORY, PORT, VIEWPORTS } from './settings';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromiumPath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = CHROMIUM_NAMES.flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  );
-  return (
-    process.env.CHROMIUM_PATH ??
-    candidates.find(existsSync) ??
-    exitWithError('Chromium is not on PATH: install it or set CHROMIUM_PATH.')
-  );
-}
 
 function buildServerCommand(withDemoData: boolean): string {
   return [
@@ -52,7 +37,7 @@ export function createConfig({ withDemoData }: { withDemoData: boolean }): Playw
       actionTimeout: 15_000,
       screenshot: 'only-on-failure',
       launchOptions: {
-        executablePath: findChromiumPath(),
+        executablePath: requireChromiumPath(),
         args: ['--use-fake-device-for-media-stream', '--disable-background-networking'],
       },
     },
