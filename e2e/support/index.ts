@@ -2,9 +2,11 @@ export { expect } from '@playwright/test';
 
 export * as api from '../../frontend/src/services/api/generated';
 export { ApiUser } from './ApiUser';
+export * from './closeShift';
 export { createEmail, listMails, readSignInCode } from './devRoutes';
 export { test } from './fixtures';
 export { abortRequests, failRequests, goOffline, goOnline, holdRequests } from './network';
 export { createLongValueBusiness, scene, signInDemoUser } from './scenes';
 export { VIEWPORTS } from './settings';
+export { installSheetCamera } from './sheetCamera';
 export { getDateDaysAgo, getTimeHoursAgo } from './time';

@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+import { fetchSamplePhoto } from './devRoutes';
+
+/** A 5-megapixel frame. The noise makes it compress like a photo taken in a dim shop. */
+const FRAME = { width: 1944, height: 2592, noiseAmplitude: 40 };
+
+/** Makes the camera show a commission sheet. Pass it to `openApp` as `beforeLoad`. */
+export async function installSheetCamera(page: Page): Promise<void> {
+  const photoBytes = Buffer.from(await (await fetchSamplePhoto()).arrayBuffer());
+  await page.addInitScript(
+    ({ photoUrl, width, height, noiseAmplitude }) => {
+      navigator.mediaDevices.getUserMedia = async () => {
+        const photo = Object.assign(new Image(), { src: photoUrl });
+        await photo.decode();
+        const canvas = Object.assign(document.createElement('canvas'), { width, height });
+        const context = canvas.getContext('2d');
+        if (!context) throw new Error('The canvas has no 2d context');
+        context.drawImage(photo, 0, 0, width, height);
+        const frame = context.getImageData(0, 0, width, height);
+        frame.data.set(
+          frame.data.map((value, index) =>
+            index % 4 === 3 ? value : value + (Math.random() - 0.5) * noiseAmplitude,
+          ),
+        );
+        const stream = canvas.captureStream();
+        // The stream emits a frame only when the canvas is painted.
+        const timer = setInterval(() => {
+          if (stream.active) context.putImageData(frame, 0, 0);
+          else clearInterval(timer);
+        }, 250);
+        return stream;
+      };
+    },
+    { photoUrl: `data:image/jpeg;base64,${photoBytes.toString('base64')}`, ...FRAME },
+  );
+}
