@@ -109,7 +109,7 @@ test('sends a count of a shift over 24 hours once it is force-closed', async ({
     body: { clock_out_at: getTimeHoursAgo(18) },
   });
 
-  await expect(getClosedRows(page)).toHaveText([/8\.00 h/]);
+  await expect(getClosedRows(page)).toHaveText([/8\.00\sh/]);
 });
 
 test('uses at most 400 KB of mobile data for one shift', async ({ employee, openApp }) => {

@@ -42,7 +42,7 @@ test('check 3: a clean close', async ({ owner, employee, openApp }) => {
   await submitClose(page);
 
   await expect(
-    page.getByRole('button', { name: /Centrum.*8\.00 h.*\+10\.00.*Closed/ }),
+    page.getByRole('button', { name: /Centrum.*8\.00\sh.*\+10\.00.*Closed/ }),
   ).toBeVisible();
   expect(await listShifts(owner)).toMatchObject([
     { difference_srd: '10.00', status: 'closed', hours: '8.00', labor_cost_srd: '400.00' },

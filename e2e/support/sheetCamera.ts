@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { fetchSamplePhoto } from './devRoutes';
 
 /** A 5-megapixel frame. The noise makes it compress like a photo taken in a dim shop. */
-const FRAME = { width: 1944, height: 2592, noiseAmplitude: 40 };
+const FRAME = { width: 1944, height: 2592, noiseAmplitude: 70 };
 
 /** Makes the camera show a commission sheet. Pass it to `openApp` as `beforeLoad`. */
 export async function installSheetCamera(page: Page): Promise<void> {
@@ -16,7 +16,9 @@ export async function installSheetCamera(page: Page): Promise<void> {
         const canvas = Object.assign(document.createElement('canvas'), { width, height });
         const context = canvas.getContext('2d');
         if (!context) throw new Error('The canvas has no 2d context');
-        context.drawImage(photo, 0, 0, width, height);
+        context.fillStyle = '#6b5744';
+        context.fillRect(0, 0, width, height);
+        context.drawImage(photo, width * 0.14, height * 0.04, width * 0.72, height * 0.76);
         const frame = context.getImageData(0, 0, width, height);
         frame.data.set(
           frame.data.map((value, index) =>
@@ -24,6 +26,11 @@ export async function installSheetCamera(page: Page): Promise<void> {
           ),
         );
         const stream = canvas.captureStream();
+        // expo-camera mirrors a track that does not say that it faces away from the user.
+        for (const track of stream.getTracks()) {
+          const settings = { ...track.getSettings(), facingMode: 'environment' };
+          track.getSettings = () => settings;
+        }
         // The stream emits a frame only when the canvas is painted.
         const timer = setInterval(() => {
           if (stream.active) context.putImageData(frame, 0, 0);

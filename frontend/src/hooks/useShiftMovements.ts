@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { getSignedMovementCents } from '../domain/cashMovements';
 import { parseDecimal } from '../domain/money';
 import { listCashMovementsOptions, type MovementType } from '../services/api';
 import type { OpenShift } from '../services/sync/openShift';
@@ -41,8 +42,7 @@ export function useShiftMovements({ shopId, clockInAt }: OpenShift): ShiftMoveme
     .map<ShiftMovement>(({ id, request, status }) => ({
       clientId: id,
       movementType: request.movement_type,
-      signedCents:
-        parseDecimal(request.amount_srd) * (request.movement_type === 'cash_in' ? 1 : -1),
+      signedCents: getSignedMovementCents(request.movement_type, request.amount_srd),
       note: request.note ?? null,
       occurredAt: request.occurred_at,
       isVoided: false,

@@ -18,6 +18,7 @@ interface ViewfinderProps {
 }
 
 const SHUTTER_SIZE = 76;
+const DIMMING_SPREAD = 200;
 
 export function Viewfinder({ isEnabled, onCapture, onMountError }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +29,14 @@ export function Viewfinder({ isEnabled, onCapture, onMountError }: ViewfinderPro
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // Darkens everything outside the guide frame, which is otherwise lost against white paper.
+  const dimmingShadow = {
+    offsetX: 0,
+    offsetY: 0,
+    spreadDistance: DIMMING_SPREAD,
+    color: colors.backdrop,
+  };
 
   async function capturePhoto(): Promise<void> {
     if (!cameraRef.current) return;
@@ -56,7 +65,9 @@ export function Viewfinder({ isEnabled, onCapture, onMountError }: ViewfinderPro
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={[styles.guideFrame, { borderColor: colors.onAppBar }]}>
+      <View
+        style={[styles.guideFrame, { borderColor: colors.onAppBar, boxShadow: [dimmingShadow] }]}
+      >
         {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
       </View>
       <View style={styles.controls}>

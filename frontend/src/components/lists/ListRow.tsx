@@ -10,6 +10,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   title: string;
   subtitle?: string;
   titleColor?: ColorRole;
+  maxTitleLines?: number;
   /** An `IconCircle`, `Avatar`, `DateColumn` or thumbnail. */
   leading?: ReactNode;
   value?: string;
@@ -33,6 +34,7 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
+  maxTitleLines,
   leading,
   value,
   valueColor,
@@ -54,7 +56,12 @@ export function ListRow({
       {leading}
       <View style={isStacked ? styles.stackedBody : styles.body}>
         <View style={!isStacked && styles.texts}>
-          <Text variant="title" color={voidedColor ?? titleColor} strikethrough={voided}>
+          <Text
+            variant="title"
+            color={voidedColor ?? titleColor}
+            numberOfLines={maxTitleLines}
+            strikethrough={voided}
+          >
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

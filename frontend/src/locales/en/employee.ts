@@ -56,6 +56,8 @@ export const employee = {
   },
   history: {
     ownTitle: 'My shifts',
+    duration: '{{times}} · {{hours}}\u00a0h',
+    earlierOfflineTitle: 'Connect to load earlier shifts',
     timesheet: 'My timesheet',
     emptyTitle: 'No shifts yet',
     emptyMessage: 'Every shift you work is listed here, with its hours and its count.',

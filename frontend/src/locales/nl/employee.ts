@@ -64,6 +64,8 @@ export const employee: typeof english = {
   },
   history: {
     ownTitle: 'Mijn shifts',
+    duration: '{{times}} · {{hours}}\u00a0u',
+    earlierOfflineTitle: 'Maak verbinding om eerdere shifts te laden',
     timesheet: 'Mijn urenstaat',
     emptyTitle: 'Nog geen shifts',
     emptyMessage: 'Elke shift die u werkt komt hier te staan, met de uren en de telling.',

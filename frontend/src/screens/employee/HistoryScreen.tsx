@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, Screen } from '../../components';
+import { EmptyState, PagedList, QueryFallback, Screen } from '../../components';
 import { getIsoDate, getPeriodRange, getPresetRange, isSameRange } from '../../domain/periods';
 import type { DateRange } from '../../domain/periods';
 import { useClock } from '../../hooks/useClock';
@@ -59,7 +59,7 @@ export function HistoryScreen(): ReactNode {
       scrollable={false}
       actions={[
         {
-          icon: 'file-document-outline',
+          icon: 'file-pdf-box',
           label: t('employee.history.timesheet'),
           onPress: () => openTimesheet(getPeriodRange('month', today)),
         },
@@ -92,6 +92,12 @@ export function HistoryScreen(): ReactNode {
             )}
           />
         )}
+        footer={
+          !query.data &&
+          entries.length > 0 && (
+            <QueryFallback query={query} offlineTitle={t('employee.history.earlierOfflineTitle')} />
+          )
+        }
         empty={
           <EmptyState
             icon="history"

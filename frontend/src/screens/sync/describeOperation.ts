@@ -28,7 +28,14 @@ function describeClose(
     value: format.formatAmount(amount, { currency: true, signed }),
   });
   const countedCash = createFigure(t('common.figures.countedCash'), totals.countedCashCents);
-  const difference = createFigure(t('sync.provisionalDifference'), totals.differenceCents, true);
+  const { openingFloatCents, differenceCents } = totals;
+  const hasFloat = openingFloatCents !== null;
+  const openingFloat = hasFloat
+    ? [createFigure(t('common.figures.openingFloat'), openingFloatCents)]
+    : [];
+  const difference = hasFloat
+    ? [createFigure(t('sync.provisionalDifference'), differenceCents, true)]
+    : [];
   const banknotes = request.banknotes
     .filter(({ quantity }) => quantity > 0)
     .map(({ denomination, quantity }) =>
@@ -37,17 +44,17 @@ function describeClose(
   return {
     title: t('sync.kinds.close'),
     occurredAt: request.clock_out_at,
-    keyFigures: [countedCash, difference],
+    keyFigures: [countedCash, ...difference],
     allFigures: [
       { label: t('sync.shareText.clockIn'), value: formatTimestamp(clockInAt, format) },
       { label: t('common.figures.hours'), value: format.formatHours(totals.hoursHundredths) },
-      createFigure(t('common.figures.openingFloat'), totals.openingFloatCents),
+      ...openingFloat,
       createFigure(t('common.figures.commission'), request.commission_srd),
       createFigure(t('common.figures.balance'), request.balance_srd),
       ...banknotes,
       createFigure(t('common.figures.coins'), request.coins_srd ?? 0),
       countedCash,
-      difference,
+      ...difference,
     ],
   };
 }

@@ -15,8 +15,8 @@ export type CloseInput = {
     'commission_srd' | 'balance_srd' | 'banknotes' | 'coins_srd' | 'note'
   >;
   photoFileName: string;
-  /** The float that the form showed. It is used for the provisional totals only. */
-  openingFloatCents: number;
+  /** The float that the form showed, if any. It is used for the provisional totals only. */
+  openingFloatCents: number | null;
 };
 
 export type ExpenseInput = {
@@ -48,7 +48,7 @@ export function createCloseOperation(
   const clockOutAt = new Date();
   const totals = calculateShiftTotals({
     ...rates,
-    openingFloatCents,
+    openingFloatCents: openingFloatCents ?? 0,
     balanceCents: parseDecimal(figures.balance_srd),
     banknotes: figures.banknotes,
     coinsCents: parseDecimal(figures.coins_srd ?? '0'),

@@ -1,3 +1,4 @@
+import { getSignedMovementCents } from '../../domain/cashMovements';
 import { parseDecimal, serializeDecimal } from '../../domain/money';
 import type {
   FloatMovement,
@@ -24,8 +25,7 @@ function createMovementEvent(
   movement_type: MovementType,
   occurred_at: string,
 ): TillEvent {
-  const sign = movement_type === 'cash_in' ? 1 : -1;
-  const signed_amount_srd = serializeDecimal(sign * parseDecimal(amount_srd));
+  const signed_amount_srd = serializeDecimal(getSignedMovementCents(movement_type, amount_srd));
   // `id` only keys the row; the next refetch replaces it with the server's.
   return {
     movement: {

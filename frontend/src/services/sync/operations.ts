@@ -14,7 +14,8 @@ export type QueuedPhoto = {
   photoId: string | null;
 };
 
-export type ProvisionalTotals = ShiftTotals & { openingFloatCents: number };
+/** A null `openingFloatCents` means that the phone had no float, so the difference is unknown. */
+export type ProvisionalTotals = ShiftTotals & { openingFloatCents: number | null };
 
 type OperationBase = {
   shopId: string;

@@ -37,11 +37,15 @@ function createApiWithHours(shift = buildClosedShift()) {
 }
 
 /** Queues a close that is SRD 10 over. */
-async function enqueueClose(phone: RenderedPhone, shift: ShiftResponse): Promise<void> {
+async function enqueueClose(
+  phone: RenderedPhone,
+  shift: ShiftResponse,
+  openingFloatCents: number | null = 0,
+): Promise<void> {
   const input = {
     openShift: getClosingShift(shift),
     photoFileName: await phone.adapters.photoStore.savePhoto(),
-    openingFloatCents: 0,
+    openingFloatCents,
     figures: { commission_srd: '0', balance_srd: '0', banknotes: [], coins_srd: '10' },
   };
   const operation = createCloseOperation(input, { wageCents: 5000, toleranceCents: 2500 });
@@ -148,6 +152,15 @@ describe('a queued close', () => {
 
     expect(screen.getByRole('button', { name: /Centrum/ })).toHaveTextContent(/Pending sync/);
     expect(screen.getByText('6 shifts')).toBeOnTheScreen();
+  });
+
+  it('shows no difference when the phone had no float', async () => {
+    const { shift, phone } = await renderWithOpenShift();
+    await phone.setOnline(false);
+
+    await enqueueClose(phone, shift, null);
+
+    expect(screen.getByRole('button', { name: 'Pending sync' })).not.toHaveTextContent(/10\.00/);
   });
 
   it('becomes one stored shift after the sync', async () => {

@@ -54,6 +54,17 @@ describe('after the app was killed', () => {
     await waitFor(() => expect(phone.api.shifts[0]?.sheet_photo_id).toEqual(expect.any(String)));
   });
 
+  it('asks for a new photo when the file is gone', async () => {
+    const phone = await renderCloseShift();
+    await advanceToSummary();
+    phone.adapters.photoStore.fileNames.clear();
+
+    screen.unmount();
+    await renderCloseShift({ phone });
+
+    expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  });
+
   it('offers to continue from the Shift screen', async () => {
     const phone = await renderCloseShift();
     await advanceToCount();

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -46,6 +46,14 @@ export function CloseShiftForm({ initialDraft, drafts }: CloseShiftFormProps): R
   const draft = { shift, startedAt, step, photoFileName };
   const { hasSaveError, finishDraft } = useDraftAutosave(form, draft, drafts);
 
+  // A draft names a deleted photo when it could not be saved after a retake.
+  useEffect(() => {
+    if (!photoFileName) return;
+    void photoStore.getPhotoUri(photoFileName).then((uri) => {
+      if (uri === null) setPhotoFileName(null);
+    });
+  }, [photoFileName, photoStore]);
+
   const previousStep = CLOSE_STEPS[CLOSE_STEPS.indexOf(step) - 1];
   usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
     if (previousStep && BACK_ACTION_TYPES.includes(action.type)) setStep(previousStep);
@@ -64,7 +72,8 @@ export function CloseShiftForm({ initialDraft, drafts }: CloseShiftFormProps): R
 
   async function replacePhoto(uri: string): Promise<void> {
     setPhotoFileName(await photoStore.savePhoto(uri));
-    setStep('summary');
+    // The user can have stepped back while the photo was being reduced.
+    setStep((currentStep) => (currentStep === 'photo' ? 'summary' : currentStep));
     if (photoFileName) await photoStore.deletePhoto(photoFileName);
   }
 

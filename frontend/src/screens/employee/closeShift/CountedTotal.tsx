@@ -8,6 +8,9 @@ import { calculateCountedCash } from '../../../domain/shiftTotals';
 import { useFormat } from '../../../hooks/useFormat';
 import { coinsSchema, createBanknotes, type CloseShiftControl } from './closeShiftSchema';
 
+/** From SRD 100,000 the currency code no longer fits beside the button on a small phone. */
+const MIN_CENTS_WITHOUT_CURRENCY = 10_000_000;
+
 export function CountedTotal({ control }: { control: CloseShiftControl }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
@@ -20,7 +23,7 @@ export function CountedTotal({ control }: { control: CloseShiftControl }): React
     <KeyFigure
       variant="heading"
       label={t('closeShift.count.total')}
-      value={formatAmount(countedCents, { currency: true })}
+      value={formatAmount(countedCents, { currency: countedCents < MIN_CENTS_WITHOUT_CURRENCY })}
     />
   );
 }

@@ -55,7 +55,7 @@ export function useSubmitClose({
       await enqueueClose({
         openShift: shift,
         photoFileName,
-        openingFloatCents: openingFloat.cents,
+        openingFloatCents: openingFloat.isKnown ? openingFloat.cents : null,
         figures: {
           commission_srd: serializeDecimal(commission),
           balance_srd: serializeDecimal(balance),

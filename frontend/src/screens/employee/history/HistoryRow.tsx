@@ -9,6 +9,8 @@ import type { CorrectionRequestResponse } from '../../../services/api';
 import { CorrectionNotice } from '../CorrectionNotice';
 import type { HistoryEntry } from './historyEntries';
 
+const MAX_TITLE_LINES = 2;
+
 interface HistoryRowProps {
   entry: HistoryEntry;
   correctionRequest?: CorrectionRequestResponse;
@@ -17,24 +19,31 @@ interface HistoryRowProps {
 export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount, formatHours, formatTime, formatTimeRange } = useFormat();
+  const { formatAmount, formatTime, formatTimeRange } = useFormat();
   const { clockInAt } = entry;
 
   function formatDuration(clockOutAt?: string | null, hours?: DecimalValue | null): string {
     if (!clockOutAt) return t('employee.since', { time: formatTime(clockInAt) });
-    return `${formatTimeRange(clockInAt, clockOutAt)} · ${formatHours(hours ?? 0)}`;
+    return t('employee.history.duration', {
+      times: formatTimeRange(clockInAt, clockOutAt),
+      hours: formatAmount(hours ?? 0),
+    });
   }
 
   if (entry.source === 'queue') {
     const { operation } = entry;
     const close = operation.kind === 'close' ? operation : undefined;
+    const hasDifference = close !== undefined && close.totals.openingFloatCents !== null;
     // The difference is provisional, so it is never red.
     return (
       <ListRow
         leading={<DateColumn date={clockInAt} />}
         title={operation.shopName}
+        maxTitleLines={MAX_TITLE_LINES}
         subtitle={formatDuration(close?.request.clock_out_at, close?.totals.hoursHundredths)}
-        value={close && formatAmount(close.totals.differenceCents, { signed: true })}
+        value={
+          hasDifference ? formatAmount(close.totals.differenceCents, { signed: true }) : undefined
+        }
         badge={<SyncBadge status={operation.status} />}
         onPress={() => navigation.navigate('SyncQueue')}
       />
@@ -49,6 +58,7 @@ export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): React
       <ListRow
         leading={<DateColumn date={clockInAt} />}
         title={shift.shop_name}
+        maxTitleLines={MAX_TITLE_LINES}
         subtitle={formatDuration(shift.clock_out_at, shift.adjusted_hours)}
         value={difference ? formatAmount(difference, { signed: true }) : undefined}
         valueColor={getDifferenceColor(shift)}

@@ -22,6 +22,9 @@ import type { ShopResponse } from '../../../services/api';
 /** More shops than this would push the button off a small screen. */
 const MAX_INLINE_SHOP_COUNT = 3;
 
+/** A longer name would wrap the button over several lines. */
+const MAX_BUTTON_SHOP_NAME_LENGTH = 20;
+
 function NoShopCard(): ReactNode {
   const { t } = useTranslation();
   const { role } = useSession();
@@ -91,7 +94,11 @@ export function ClockInCard(): ReactNode {
       {error !== null && <Notice tone="error" message={getErrorMessage(error)} />}
       <Button
         icon="login"
-        label={shop ? t('employee.clockInAt', { shopName: shop.name }) : t('employee.clockIn')}
+        label={
+          shop && shop.name.length <= MAX_BUTTON_SHOP_NAME_LENGTH
+            ? t('employee.clockInAt', { shopName: shop.name })
+            : t('employee.clockIn')
+        }
         disabled={!shop}
         onPress={() => shop && void clockIn(shop)}
       />
