@@ -49,7 +49,9 @@ async def backup(tmp_path_factory, database_url, inbox):
             "owner_email": owner.email,
             "responses": await read_business(owner),
             "database": await run_command("pg_dump", "--format=custom", database_url),
-            "media": await run_command("tar", "-c", "-C", server.media_directory, "."),
+            "media": await run_command(
+                "tar", "-c", "-C", server.media_directory, "--exclude=*.tmp", "."
+            ),
         }
 
 
