@@ -9,18 +9,21 @@ import { ListRow } from './ListRow';
 
 interface PhotoRowProps {
   title: string;
+  subtitle?: string;
   source: ImageSource | null;
+  /** A separate control in place of the expand icon. */
+  action?: ReactNode;
   onPress(): void;
 }
 
 /** A thumbnail row that opens the full-size photo. */
-export function PhotoRow({ title, source, onPress }: PhotoRowProps): ReactNode {
+export function PhotoRow({ title, subtitle, source, action, onPress }: PhotoRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
     <ListRow
       title={title}
-      subtitle={t('shifts.photo.tapToZoom')}
+      subtitle={subtitle ?? t('shifts.photo.tapToZoom')}
       leading={
         <Image
           source={source}
@@ -28,7 +31,8 @@ export function PhotoRow({ title, source, onPress }: PhotoRowProps): ReactNode {
           style={[styles.thumbnail, { backgroundColor: colors.surfaceVariant }]}
         />
       }
-      trailing={<Icon name="arrow-expand" />}
+      trailing={!action && <Icon name="arrow-expand" />}
+      action={action}
       onPress={onPress}
     />
   );

@@ -8,7 +8,7 @@ export const review = {
   nextItem: 'Next item',
   allClear: {
     title: 'Nothing needs a look',
-    summary: 'A cash difference shows up here at once.',
+    summary: 'Differences show up here at once.',
     message:
       'Cash differences, forgotten clock-outs, cash taken from the till and correction requests show up here.',
   },

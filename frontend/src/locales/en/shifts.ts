@@ -107,6 +107,7 @@ export const shifts = {
     title: 'Correction request',
     statuses: { open: 'Waiting', approved: 'Approved', rejected: 'Rejected' },
     result: 'From {{from}} to {{to}}',
+    cashResult: 'Difference from {{from}} to {{to}}',
     askedAt: 'Asked {{time}}',
     rejectionReason: 'Why not: {{reason}}',
     approve: 'Approve',

@@ -25,7 +25,7 @@ export const dashboard: typeof english = {
   },
   myShift: {
     title: 'Mijn shift',
-    clockIn: 'Staat u zelf achter de kassa? Klok hier in.',
+    clockIn: 'Werkt u zelf mee? Klok hier in.',
   },
   firstShop: {
     title: 'Voeg uw eerste winkel toe',

@@ -10,7 +10,7 @@ export const review: typeof english = {
   nextItem: 'Volgend punt',
   allClear: {
     title: 'Niets na te kijken',
-    summary: 'Een kasverschil ziet u hier meteen.',
+    summary: 'Verschillen ziet u hier meteen.',
     message:
       'Hier ziet u kasverschillen, shifts die open blijven staan, geld uit de kas en verzoeken om een correctie.',
   },

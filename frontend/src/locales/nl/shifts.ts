@@ -93,7 +93,7 @@ export const shifts: typeof english = {
     ask: 'Correctie vragen',
     subject: 'Wat klopt er niet?',
     subjects: {
-      countedCash: 'Geteld geld',
+      countedCash: 'Telling',
       balance: 'Saldo',
       commission: 'Commissie',
       hours: 'Uren',
@@ -109,6 +109,7 @@ export const shifts: typeof english = {
     title: 'Verzoek om correctie',
     statuses: { open: 'In afwachting', approved: 'Goedgekeurd', rejected: 'Afgewezen' },
     result: 'Van {{from}} naar {{to}}',
+    cashResult: 'Kasverschil van {{from}} naar {{to}}',
     askedAt: 'Gevraagd {{time}}',
     rejectionReason: 'Waarom niet: {{reason}}',
     approve: 'Goedkeuren',

@@ -71,7 +71,7 @@ export function CorrectionRequestCard({
         <Text variant="title">{formatChange(type, change)}</Text>
         {status === 'open' && (
           <Text variant="caption">
-            {t('shifts.corrections.result', {
+            {t(`shifts.corrections.${type === 'cash' ? 'cashResult' : 'result'}`, {
               from: formatValue(type, currentValue),
               to: formatValue(type, currentValue + change),
             })}

@@ -18,13 +18,18 @@ interface ShiftActionsProps {
   fromReviewQueue: boolean;
 }
 
-function MarkReviewedButton({ shiftId }: { shiftId: string }): ReactNode {
+/** The card of an open correction request holds the screen's primary action. */
+function hasOpenRequest(shift: ShiftDetailResponse): boolean {
+  return shift.correction_requests.some((request) => request.status === 'open');
+}
+
+function MarkReviewedButton({ shift }: { shift: ShiftDetailResponse }): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const reviewShift = useReviewShift();
 
   function markReviewed(): void {
-    reviewShift.mutateAsync({ path: { shift_id: shiftId } }).then(
+    reviewShift.mutateAsync({ path: { shift_id: shift.id } }).then(
       () => showToast(t('shifts.detail.markedReviewed')),
       (error: unknown) => showToast(getErrorMessage(error), 'error'),
     );
@@ -32,6 +37,7 @@ function MarkReviewedButton({ shiftId }: { shiftId: string }): ReactNode {
 
   return (
     <Button
+      variant={hasOpenRequest(shift) ? 'outlined' : 'filled'}
       label={t('shifts.detail.markReviewed')}
       loading={reviewShift.isPending}
       onPress={markReviewed}
@@ -45,11 +51,10 @@ function SupervisorActions({ shift, fromReviewQueue }: ShiftActionsProps): React
   const closeSheet = () => setOpenSheet(null);
 
   function renderPrimaryButton(): ReactNode {
-    if (shift.review_reason) return <MarkReviewedButton shiftId={shift.id} />;
-    // The card of an open request holds the primary action.
-    if (shift.correction_requests.some((request) => request.status === 'open')) return null;
+    if (shift.review_reason) return <MarkReviewedButton shift={shift} />;
+    if (hasOpenRequest(shift)) return null;
     if (fromReviewQueue) return <NextReviewItemButton shiftId={shift.id} />;
-    return shift.status === 'reviewed' ? null : <MarkReviewedButton shiftId={shift.id} />;
+    return shift.status === 'reviewed' ? null : <MarkReviewedButton shift={shift} />;
   }
 
   return (

@@ -3,12 +3,12 @@ import type { TFunction } from 'i18next';
 import { parseDecimal } from '../../domain/money';
 import { getIsoDate } from '../../domain/periods';
 import { isAdjustedDifferenceWithinTolerance } from '../../domain/shiftStatus';
+import { preventLineBreaks } from '../../domain/text';
 import type { Formatter } from '../../hooks/useFormat';
 import type { BanknoteCountResponse, ShiftDetailResponse } from '../../services/api';
 
 const COINS_DENOMINATION = 0;
 const SLIP_NUMBER_LENGTH = 4;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function formatSlipNumber(slipNumber: number): string {
   return String(slipNumber).padStart(SLIP_NUMBER_LENGTH, '0');
@@ -40,7 +40,7 @@ export function formatBanknotes(
         ? t('shifts.detail.coins', { amount: format.formatAmount(amount_srd) })
         : `${quantity} × ${denomination}`,
     )
-    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+    .map(preventLineBreaks)
     .join(' · ');
 }
 

@@ -61,7 +61,7 @@ export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
       <View style={styles.header}>
         <View style={[styles.titles, styles.inert]}>
           <View style={styles.name}>
-            <Text role="heading" variant="title" style={styles.nameText}>
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.nameText}>
               {shop.shop_name}
             </Text>
             <Icon name="chevron-right" size={18} color="onSurfaceVariant" />

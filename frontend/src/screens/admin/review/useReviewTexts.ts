@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { parseChange } from '../../../domain/adjustments';
 import { parseDecimal } from '../../../domain/money';
+import { preventLineBreaks } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ReviewItem } from '../../../services/api';
 import { useAdjustmentFormat } from '../../shiftDetail/useAdjustmentFormat';
@@ -13,7 +14,7 @@ interface ReviewTexts {
   formatReason(item: ReviewItem): string;
   /** The figure that belongs to the reason, where the reason does not hold it. */
   formatDetail(item: ReviewItem): string | null;
-  /** The member, the shop and the reason on one line. */
+  /** The member's first name, the shop and the reason on one line. */
   formatSummary(item: ReviewItem): string;
 }
 
@@ -32,7 +33,7 @@ export function useReviewTexts(): ReviewTexts {
     if (item.reason_code !== 'flagged' || cents === 0) {
       return t(`review.reasons.${item.reason_code}`);
     }
-    const amount = formatAmount(Math.abs(cents), { currency: true });
+    const amount = preventLineBreaks(formatAmount(Math.abs(cents), { currency: true }));
     return t(cents < 0 ? 'review.short' : 'review.over', { amount });
   }
 
@@ -54,6 +55,9 @@ export function useReviewTexts(): ReviewTexts {
     },
     formatReason,
     formatDetail,
-    formatSummary: (item) => [item.member_name, item.shop_name, formatReason(item)].join(' · '),
+    formatSummary(item) {
+      const [firstName] = item.member_name.split(' ');
+      return [firstName, item.shop_name, formatReason(item)].join(' · ');
+    },
   };
 }
