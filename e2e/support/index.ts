@@ -10,3 +10,4 @@ export { createLongValueBusiness, scene, signInDemoUser } from './scenes';
 export { VIEWPORTS } from './settings';
 export { installSheetCamera } from './sheetCamera';
 export { getDateDaysAgo, getTimeHoursAgo } from './time';
+export * from './shiftScreens';
