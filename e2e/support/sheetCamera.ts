@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { fetchSamplePhoto } from './devRoutes';
 
 /** A 5-megapixel frame. The noise makes it compress like a photo taken in a dim shop. */
-const FRAME = { width: 1944, height: 2592, noiseAmplitude: 70 };
+const FRAME = { width: 1944, height: 2592, noiseAmplitude: 60 };
 
 /** Makes the camera show a commission sheet. Pass it to `openApp` as `beforeLoad`. */
 export async function installSheetCamera(page: Page): Promise<void> {
@@ -25,6 +25,7 @@ export async function installSheetCamera(page: Page): Promise<void> {
             index % 4 === 3 ? value : value + (Math.random() - 0.5) * noiseAmplitude,
           ),
         );
+        context.putImageData(frame, 0, 0);
         const stream = canvas.captureStream();
         // expo-camera mirrors a track that does not say that it faces away from the user.
         for (const track of stream.getTracks()) {
