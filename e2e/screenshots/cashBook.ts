@@ -50,6 +50,7 @@ scene('cash book of a new shop', async ({ owner, openApp, capture, t }) => {
   await goOffline(page);
   await page.getByRole('button', { name: t('common.actions.save') }).click();
   await expect(page.getByText(t('common.provisional'))).toBeVisible();
+  await expect(page.getByText(t('cashBook.form.saved'))).toBeHidden({ timeout: 10_000 });
   await capture(page, 'cash-book-queued');
 });
 
@@ -58,7 +59,7 @@ scene('cash book without a connection', async ({ owner, openApp, capture, t }) =
   await expect(page.getByTestId(`shop-card-${owner.shop.name}`)).toBeVisible();
   await goOffline(page);
   await openCashBook(page, t, owner.shop.name);
-  await expect(page.getByText(t('cashBook.offlineTitle'))).toBeVisible();
+  await expect(page.getByText(t('common.states.offlineTitle'))).toBeVisible();
   await capture(page, 'cash-book-offline');
 });
 

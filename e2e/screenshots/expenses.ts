@@ -99,9 +99,10 @@ scene('expenses of a new business', async ({ owner, openApp, capture, t }) => {
   await expect(page.getByText(t('expenses.form.cameraRefused'))).toBeVisible();
   await capture(page, 'expense-camera-refused');
   await clickButton(page, t('common.actions.back'));
-  await failRequests(page, 'POST /expenses', 422, 'validation_error');
+  const acceptExpenses = await failRequests(page, 'POST /expenses', 422, 'validation_error');
   await clickButton(page, t('expenses.form.save'));
   await expect(page.getByText(t('common.syncStatuses.failed'), { exact: true })).toBeVisible();
+  await acceptExpenses();
   await goOffline(page);
   await fillNewExpense(page, t);
   await clickButton(page, t('expenses.form.save'));

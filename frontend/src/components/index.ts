@@ -46,6 +46,7 @@ export * from './layouts/AppBar';
 export * from './layouts/Row';
 export * from './layouts/Screen';
 export * from './layouts/ScreenScrollView';
+export * from './lists/AmountRow';
 export * from './lists/DateColumn';
 export * from './lists/ListRow';
 export * from './lists/PagedList';

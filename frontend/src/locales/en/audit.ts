@@ -12,6 +12,7 @@ export const audit = {
   noMatchMessage: 'Choose another person or kind.',
   clearFilters: 'Clear filters',
   offlineTitle: 'Connect to load the audit log',
+  byline: 'By {{name}} · {{time}}',
   change: '{{label}}: from {{before}} to {{after}}',
   entities: {
     expense: 'Expenses',

@@ -8,7 +8,6 @@ export const cashBook = {
   emptyTitle: 'Nothing in this cash book yet',
   emptyMessage:
     'Is there already money in the till? Add it first, so that the first count is right.',
-  offlineTitle: 'Connect to load the cash book',
   count: 'Till counted',
   countDifference: 'Difference {{amount}}',
   runningAmount: 'In till {{amount}}',
@@ -44,6 +43,8 @@ export const cashBook = {
   },
   time: {
     label: 'When?',
+    choiceHint:
+      'The time decides which count this belongs to. A wrong time shows a false difference.',
     now: 'Just now',
     recorded: 'As recorded, {{time}}',
     beforeCount: 'Before the count of {{time}}',

@@ -18,8 +18,7 @@ export const expenses = {
     restored: 'This is what you entered earlier. It has not been saved yet.',
     editNeedsConnection: 'Saving a change needs internet. What you entered stays here.',
     tillHint: 'Taken off the next opening float',
-    earlierDateHint:
-      'This expense has another date. Choose when the cash left the till, so that no count shows a false difference.',
+    tillTime: 'When did the cash leave the till?',
     receiptOptional: 'Optional',
     addReceipt: 'Add receipt photo',
     retake: 'Retake',

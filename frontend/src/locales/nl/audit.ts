@@ -15,6 +15,7 @@ export const audit: typeof english = {
   noMatchMessage: 'Kies een andere persoon of soort.',
   clearFilters: 'Filters wissen',
   offlineTitle: 'Maak verbinding met internet om het logboek te laden',
+  byline: 'Door {{name}} · {{time}}',
   change: '{{label}}: van {{before}} naar {{after}}',
   entities: {
     expense: 'Uitgaven',

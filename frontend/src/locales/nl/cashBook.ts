@@ -9,7 +9,6 @@ export const cashBook: typeof english = {
   addStartingCash: 'Startgeld toevoegen',
   emptyTitle: 'Dit kasboek is nog leeg',
   emptyMessage: 'Zit er al geld in de kas? Voeg het eerst toe, zodat de eerste telling klopt.',
-  offlineTitle: 'Maak verbinding met internet om het kasboek te laden',
   count: 'Kas geteld',
   countDifference: 'Kasverschil {{amount}}',
   runningAmount: 'In kas {{amount}}',
@@ -46,6 +45,8 @@ export const cashBook: typeof english = {
   },
   time: {
     label: 'Wanneer?',
+    choiceHint:
+      'Het moment bepaalt bij welke telling dit hoort. Een verkeerd moment geeft een onterecht kasverschil.',
     now: 'Zojuist',
     recorded: 'Zoals geboekt, {{time}}',
     beforeCount: 'Voor de telling van {{time}}',

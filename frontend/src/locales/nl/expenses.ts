@@ -22,8 +22,7 @@ export const expenses: typeof english = {
     editNeedsConnection:
       'Voor het opslaan van een wijziging is internet nodig. Uw invoer blijft staan.',
     tillHint: 'Gaat van de volgende beginkas af',
-    earlierDateHint:
-      'Deze uitgave heeft een andere datum. Kies wanneer het geld uit de kas ging, zodat geen telling een onterecht kasverschil krijgt.',
+    tillTime: 'Wanneer ging het geld uit de kas?',
     receiptOptional: 'Niet verplicht',
     addReceipt: 'Foto van de bon toevoegen',
     retake: 'Opnieuw',

@@ -144,7 +144,12 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
         <Notice tone="info" message={t('cashBook.form.confirmationHint')} />
       ) : (
         <FormProvider {...form}>
-          <TillTimeFields tillTime={tillTime} shopId={shopId} date={getToday()} />
+          <TillTimeFields
+            label={t('cashBook.time.label')}
+            tillTime={tillTime}
+            shopId={shopId}
+            date={getToday()}
+          />
         </FormProvider>
       )}
       {discardDialog}

@@ -25,6 +25,7 @@ function CorrectedCountNotice({ shopId, time }: { shopId: string; time: string }
 }
 
 interface TillTimeFieldsProps {
+  label: string;
   tillTime: TillTime;
   shopId: string;
   /** The date with which the picker starts. */
@@ -32,7 +33,7 @@ interface TillTimeFieldsProps {
 }
 
 /** Needs a `FormProvider` whose values include `TillTimeValues`. */
-export function TillTimeFields({ tillTime, shopId, date }: TillTimeFieldsProps): ReactNode {
+export function TillTimeFields({ label, tillTime, shopId, date }: TillTimeFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<TillTimeValues>();
   const { options, selectedChoice, enteredTime } = tillTime;
@@ -44,14 +45,9 @@ export function TillTimeFields({ tillTime, shopId, date }: TillTimeFieldsProps):
 
   return (
     <Card>
-      <Text variant="overline">{t('cashBook.time.label')}</Text>
-      {!selectedChoice && <Notice tone="warning" message={t('expenses.form.earlierDateHint')} />}
-      <OptionList
-        label={t('cashBook.time.label')}
-        options={options}
-        value={selectedChoice}
-        onChange={handleChoice}
-      />
+      <Text variant="overline">{label}</Text>
+      {!selectedChoice && <Notice tone="warning" message={t('cashBook.time.choiceHint')} />}
+      <OptionList label={label} options={options} value={selectedChoice} onChange={handleChoice} />
       {selectedChoice === PICKED_TIME_CHOICE && (
         <Row align="flex-start">
           <Column fill>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CashMovementFormScreen } from '../../../src/screens/cashMovement/CashMovementFormScreen';
 import type { Role } from '../../../src/services/api';
@@ -68,6 +68,17 @@ describe('CashMovementFormScreen', () => {
       occurred_at: countedAt,
       is_time_entered: true,
     });
+  });
+
+  it('refuses a picked time in the future', async () => {
+    const { hasGoneBack } = await renderForm('owner', undefined, true);
+    await fillField('Amount', '500');
+    await pressByRole('radio', 'At another time');
+    await pressByRole('button', 'Day: Today');
+    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(getTimeHoursAgo(-48)));
+    await pressByRole('button', 'Save');
+    expect(await screen.findByText('This time has not come yet.')).toBeVisible();
+    expect(hasGoneBack()).toBe(false);
   });
 
   it('gives an employee no time choice', async () => {

@@ -25,13 +25,12 @@ function ChangeLine({ label, before, after }: FieldChange): ReactNode {
     <View
       accessible
       role="group"
+      style={styles.change}
       aria-label={
         before === null ? `${label}: ${after}` : t('audit.change', { label, before, after })
       }
     >
-      <Text variant="small" color="onSurfaceVariant">
-        {label}
-      </Text>
+      <Text variant="caption">{label}</Text>
       <View style={styles.values}>
         {before !== null && (
           <>
@@ -77,7 +76,7 @@ export function AuditEntryRow({ entry, isOnRecord, onPress }: AuditEntryRowProps
             {subject}
           </Text>
         )}
-        <Text variant="caption">{`${entry.member_name} · ${time}`}</Text>
+        <Text variant="caption">{t('audit.byline', { name: entry.member_name, time })}</Text>
         {changes.length > 0 && (
           <View style={[styles.changes, { backgroundColor: colors.background }]}>
             {changes.map((change) => (
@@ -107,12 +106,19 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   changes: {
-    gap: spacing.sm,
+    gap: spacing.xs,
     marginTop: spacing.sm,
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  values: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
   value: { maxWidth: '100%' },
 });

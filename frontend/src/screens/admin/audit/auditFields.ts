@@ -14,7 +14,6 @@ export type ValueFormat =
   | 'photo'
   | 'shop'
   | 'roles'
-  | 'memberStatuses'
   | 'shiftStatuses'
   | 'expenseCategories'
   | 'movementTypes'
@@ -51,7 +50,7 @@ export const SUBJECT_FIELDS: Record<Entity, Record<string, ValueFormat>> = {
   },
 };
 
-/** The snapshot fields whose change is listed. The event's name covers flags such as `voided`. */
+/** The snapshot fields whose change is listed. The event's name covers `voided`, `active` and a member's `status`. */
 export const CHANGE_FIELDS: Record<Entity, AuditField[]> = {
   business: [
     { name: 'name', label: 'common.fields.name', format: 'text' },
@@ -64,7 +63,6 @@ export const CHANGE_FIELDS: Record<Entity, AuditField[]> = {
     { name: 'role', label: 'common.fields.role', format: 'roles' },
     { name: 'hourly_wage_srd', label: 'common.figures.hourlyWage', format: 'amount' },
     { name: 'shop_ids', label: 'audit.fields.shops', format: 'shop' },
-    { name: 'status', label: 'common.fields.status', format: 'memberStatuses' },
   ],
   shift: [
     { name: 'status', label: 'common.fields.status', format: 'shiftStatuses' },

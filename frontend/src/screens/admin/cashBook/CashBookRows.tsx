@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AmountRow,
   IconCircle,
-  ListRow,
   ShiftStatusBadge,
   StatusBadge,
   SyncBadge,
@@ -35,12 +35,13 @@ export function CountRow({
     amount: formatAmount(shift.adjusted_difference_srd ?? 0, { signed: true }),
   });
   return (
-    <ListRow
+    <AmountRow
       leading={<IconCircle icon={COUNT_ICON} tone={COUNT_TONES[getDifferenceColor(shift)]} />}
       title={t('cashBook.count')}
-      subtitle={`${formatTime(entry.occurred_at)} · ${shift.member_name}\n${difference}`}
-      value={formatAmount(entry.running_amount_srd)}
-      badge={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
+      subtitle={`${formatTime(entry.occurred_at)} · ${shift.member_name}`}
+      remark={difference}
+      amount={formatAmount(entry.running_amount_srd)}
+      amountDetail={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
       onPress={onPress}
     />
   );
@@ -54,32 +55,31 @@ export function MovementRow({
   const { t } = useTranslation();
   const { formatAmount, formatTime } = useFormat();
   const { voided, movement_type: movementType } = movement;
-  const byline = `${formatTime(entry.occurred_at)} · ${movement.created_by_name}`;
-  const remark = voided ? describeVoidReason(movement.void_reason, t) : movement.note;
   return (
-    <ListRow
+    <AmountRow
       leading={
         <IconCircle icon={MOVEMENT_ICONS[movementType]} tone={voided ? 'neutral' : 'info'} />
       }
       title={t(`common.movementTypes.${movementType}`)}
-      subtitle={remark ? `${byline}\n${remark}` : byline}
-      value={formatAmount(movement.signed_amount_srd, { signed: true })}
+      subtitle={`${formatTime(entry.occurred_at)} · ${movement.created_by_name}`}
+      remark={voided ? describeVoidReason(movement.void_reason, t) : movement.note}
+      amount={formatAmount(movement.signed_amount_srd, { signed: true })}
       voided={voided}
+      amountDetail={
+        !voided && (
+          <Text variant="caption">
+            {t('cashBook.runningAmount', { amount: formatAmount(entry.running_amount_srd) })}
+          </Text>
+        )
+      }
       badge={
-        <>
-          {!voided && (
-            <Text variant="caption" align="right">
-              {t('cashBook.runningAmount', { amount: formatAmount(entry.running_amount_srd) })}
-            </Text>
-          )}
-          {movement.needs_confirmation && (
-            <StatusBadge
-              tone="warning"
-              icon="help-circle-outline"
-              label={t('cashBook.unconfirmed')}
-            />
-          )}
-        </>
+        movement.needs_confirmation && (
+          <StatusBadge
+            tone="warning"
+            icon="help-circle-outline"
+            label={t('cashBook.unconfirmed')}
+          />
+        )
       }
       onPress={onPress}
     />
@@ -98,12 +98,12 @@ export function QueuedEntryRow({
   const { entryType } = entry;
   const isCount = entryType === 'count';
   return (
-    <ListRow
+    <AmountRow
       leading={<IconCircle icon={isCount ? COUNT_ICON : MOVEMENT_ICONS[entryType]} />}
       title={isCount ? t('cashBook.count') : t(`common.movementTypes.${entryType}`)}
       subtitle={[formatTime(entry.occurred_at), entry.note].filter(Boolean).join(' · ')}
-      value={formatAmount(entry.amountCents, { signed: !isCount })}
-      badge={<SyncBadge status={entry.syncStatus} />}
+      amount={formatAmount(entry.amountCents, { signed: !isCount })}
+      amountDetail={<SyncBadge status={entry.syncStatus} />}
       onPress={onPress}
     />
   );

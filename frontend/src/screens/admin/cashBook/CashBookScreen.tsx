@@ -51,20 +51,24 @@ export function CashBookScreen({ navigation, route }: RootScreenProps<'CashBook'
   const header = (
     <>
       {openingFloat.isKnown && <TillCard openingFloat={openingFloat} />}
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          icon="clock-outline"
-          label={t('common.tabs.Shifts')}
-          onPress={() => navigation.popTo('AdminTabs', { screen: 'Shifts', params: { shopId } })}
-        />
-        <Button
-          variant="outlined"
-          icon="receipt-text-outline"
-          label={t('common.tabs.Expenses')}
-          onPress={() => navigation.popTo('AdminTabs', { screen: 'Expenses', params: { shopId } })}
-        />
-      </ButtonRow>
+      {(query.data || query.isPending) && (
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            icon="clock-outline"
+            label={t('common.tabs.Shifts')}
+            onPress={() => navigation.popTo('AdminTabs', { screen: 'Shifts', params: { shopId } })}
+          />
+          <Button
+            variant="outlined"
+            icon="receipt-text-outline"
+            label={t('common.tabs.Expenses')}
+            onPress={() =>
+              navigation.popTo('AdminTabs', { screen: 'Expenses', params: { shopId } })
+            }
+          />
+        </ButtonRow>
+      )}
     </>
   );
   const items = mergeCashBookItems(entries, operations, shopId);
@@ -108,7 +112,6 @@ export function CashBookScreen({ navigation, route }: RootScreenProps<'CashBook'
             }}
           />
         }
-        offlineTitle={t('cashBook.offlineTitle')}
         onRefresh={() => Promise.all([query.refetch(), openingFloat.refetch()])}
         hasFab
       />

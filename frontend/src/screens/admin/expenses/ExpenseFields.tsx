@@ -18,6 +18,9 @@ import type { ShopResponse } from '../../../services/api';
 import { spacing } from '../../../theme';
 import { EXPENSE_CATEGORIES, type ExpenseInput } from './expenseFormValues';
 
+/** The longest shop name that fits beside the date on a 360 dp screen. */
+const MAX_INLINE_NAME_LENGTH = 10;
+
 interface ExpenseFieldsProps {
   shops: readonly ShopResponse[];
   autoFocus: boolean;
@@ -26,7 +29,9 @@ interface ExpenseFieldsProps {
 export function ExpenseFields({ shops, autoFocus }: ExpenseFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<ExpenseInput>();
-  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const { fontScale } = useWindowDimensions();
+  const isStacked =
+    fontScale > 1.3 || shops.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
 
   const dateField = (
     <DateField

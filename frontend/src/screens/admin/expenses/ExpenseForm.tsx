@@ -114,7 +114,14 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
           />
           <ReceiptField capturedFileName={capturedFileName} />
         </RowGroup>
-        {isPaidFromTill && <TillTimeFields tillTime={tillTime} shopId={shopId} date={date} />}
+        {isPaidFromTill && (
+          <TillTimeFields
+            label={t('expenses.form.tillTime')}
+            tillTime={tillTime}
+            shopId={shopId}
+            date={date}
+          />
+        )}
       </FormProvider>
       {discardDialog}
     </Screen>

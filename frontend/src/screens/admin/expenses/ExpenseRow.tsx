@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle, ListRow, SyncBadge } from '../../../components';
+import { AmountRow, IconCircle, SyncBadge } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { CATEGORY_ICONS } from './categoryIcons';
 import type { ExpenseListItem } from './useExpenseList';
@@ -23,7 +23,7 @@ export function ExpenseRow({ expense, shopName, onPress }: ExpenseRowProps): Rea
     expense.paid_from_till && t('expenses.fromTill'),
   ];
   return (
-    <ListRow
+    <AmountRow
       leading={
         <IconCircle icon={CATEGORY_ICONS[expense.category]} tone={isVoided ? 'neutral' : 'info'} />
       }
@@ -33,8 +33,8 @@ export function ExpenseRow({ expense, shopName, onPress }: ExpenseRowProps): Rea
           ? t('cashBook.voidedWithReason', { reason: expense.void_reason })
           : details.filter(Boolean).join(' · ')
       }
-      value={formatAmount(expense.amount_srd)}
-      badge={'syncStatus' in expense && <SyncBadge status={expense.syncStatus} />}
+      amount={formatAmount(expense.amount_srd)}
+      amountDetail={'syncStatus' in expense && <SyncBadge status={expense.syncStatus} />}
       voided={isVoided}
       onPress={onPress}
     />

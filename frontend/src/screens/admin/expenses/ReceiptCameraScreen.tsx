@@ -13,6 +13,8 @@ export function ReceiptCameraScreen({ navigation }: RootScreenProps<'ReceiptCame
 
   async function handleCapture(uri: string): Promise<void> {
     const capturedFileName = await photoStore.savePhoto(uri);
+    // The user can go back while the photo is being stored.
+    if (!navigation.isFocused()) return photoStore.deletePhoto(capturedFileName);
     navigation.popTo('ExpenseForm', { capturedFileName }, { merge: true });
   }
 
