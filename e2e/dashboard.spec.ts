@@ -24,7 +24,7 @@ test('reconnects and refetches after the live connection drops', async ({
 
   isRefusing = true;
   await Promise.all(sockets.map((socket) => socket.close()));
-  await expect(page.getByText(/^Updated /)).toBeVisible();
+  await expect(page.getByText(/^Updated /).first()).toBeVisible();
   await employee.workShift(SHORT_CLOSE);
   await expect(page.getByText('Nothing needs a look')).toBeVisible();
   isRefusing = false;

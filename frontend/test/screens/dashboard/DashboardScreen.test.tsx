@@ -142,6 +142,13 @@ describe('review summary', () => {
     expect(screen.getByText('Test · Centrum · SRD 100.00 short')).toBeOnTheScreen();
   });
 
+  it('dates the all-clear while offline', async () => {
+    const { setOnline } = await renderDashboard();
+    await setOnline(false);
+    const card = await screen.findByRole('button', { name: /Nothing needs a look/ });
+    expect(card).toHaveTextContent(/Updated today/);
+  });
+
   it('does not report all clear when the queue failed to load', async () => {
     const api = createApi();
     api.failNext('getReviewQueue', new FakeApiError(429, 'rate_limited'));

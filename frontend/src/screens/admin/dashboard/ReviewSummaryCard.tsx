@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow, RowGroup, TONE_ICONS } from '../../../components';
 import type { ListRowProps } from '../../../components';
+import { useLiveStatus } from '../../../hooks/useConnectivity';
+import { useFormat } from '../../../hooks/useFormat';
 import type { useReviewQueue } from '../../../hooks/useReviewQueue';
 import { useReviewTexts } from '../review/useReviewTexts';
 
@@ -14,6 +16,8 @@ interface ReviewSummaryCardProps {
 export function ReviewSummaryCard({ queue, onPress }: ReviewSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatSummary } = useReviewTexts();
+  const { formatDateTime } = useFormat();
+  const isLive = useLiveStatus() === 'live';
   const item = queue.items.find(({ reason_code }) => reason_code === 'flagged') ?? queue.items[0];
 
   function getRowProps(): ListRowProps {
@@ -23,7 +27,9 @@ export function ReviewSummaryCard({ queue, onPress }: ReviewSummaryCardProps): R
     if (!item) {
       return {
         title: t('review.allClear.title'),
-        subtitle: t('review.allClear.summary'),
+        subtitle: isLive
+          ? t('review.allClear.summary')
+          : t('dashboard.updatedAt', { time: formatDateTime(queue.query.dataUpdatedAt) }),
         leading: <IconCircle icon="check" tone="success" />,
       };
     }
