@@ -13,6 +13,7 @@ import {
   submitClose,
   takePhoto,
   test,
+  waitForCachedFloat,
 } from './support';
 
 const MAX_SHIFT_BYTES = 400_000;
@@ -41,9 +42,7 @@ test('carries the float across two offline shifts in a row', async ({
 }) => {
   await owner.createMovement({ amount_srd: '500', occurred_at: getTimeHoursAgo(1) });
   const page = await openApp(employee);
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((value) => value.includes('getOpeningFloat')),
-  );
+  await waitForCachedFloat(page);
   await goOffline(page);
 
   for (const quantity of [5, 9]) {
@@ -134,4 +133,35 @@ test('uses at most 400 KB of mobile data for one shift', async ({ employee, open
   console.info(`requests=${sizes.length} sent_bytes=${sentBytes} received_bytes=${receivedBytes}`);
   expect(sentBytes).toBeGreaterThan(MIN_REALISTIC_PHOTO_BYTES);
   expect(sentBytes + receivedBytes).toBeLessThanOrEqual(MAX_SHIFT_BYTES);
+});
+
+test('takes an offline bank deposit into the float', async ({ owner, employee, openApp }) => {
+  await owner.createMovement({ amount_srd: '2500', occurred_at: getTimeHoursAgo(9) });
+  await employee.clockIn({ clock_in_at: getTimeHoursAgo(8) });
+  const page = await openApp(employee);
+  await waitForCachedFloat(page);
+  await goOffline(page);
+
+  await page.getByRole('button', { name: 'Cash in or out' }).click();
+  await page.getByRole('radio', { name: 'Bank deposit' }).click();
+  await page.getByLabel('Amount').fill('2000');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /−2,000\.00.*Pending sync/ })).toBeVisible();
+  await getButton(page, 'Close shift').click();
+
+  await expect(page.getByText('SRD 500.00')).toBeVisible();
+});
+
+test('lets an owner work a shift and see only their own', async ({ owner, employee, openApp }) => {
+  await employee.workShift();
+  const page = await openApp(owner);
+  await page.getByRole('button', { name: 'My shift' }).click();
+
+  await getButton(page, 'Clock in at Centrum').click();
+  await closeShiftInApp(page, COUNT_OF_2000);
+
+  await expect(page.getByRole('heading', { name: 'My shifts' })).toBeVisible();
+  await expect(getClosedRows(page)).toHaveCount(1);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Clock in at Centrum')).toBeVisible();
 });

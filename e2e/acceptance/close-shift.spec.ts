@@ -10,6 +10,7 @@ import {
   submitClose,
   takePhoto,
   test,
+  waitForCachedFloat,
   type ApiUser,
 } from '../support';
 
@@ -85,9 +86,7 @@ test('check 7: an offline close arrives once, with its photo', async ({
 }) => {
   await startShift(owner, employee);
   const page = await openApp(employee);
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((value) => value.includes('getOpeningFloat')),
-  );
+  await waitForCachedFloat(page);
   await goOffline(page);
 
   await closeShiftInApp(page, COUNT_OF_2510);

@@ -72,3 +72,10 @@ export async function closeShiftInApp(page: Page, input: CloseInput, t = ENGLISH
   await takePhoto(page, t);
   await submitClose(page, t);
 }
+
+/** Call it before going offline: the query cache is persisted after a short delay. */
+export async function waitForCachedFloat(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((value) => value.includes('getOpeningFloat')),
+  );
+}

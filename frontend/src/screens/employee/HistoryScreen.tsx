@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, QueryFallback, Screen } from '../../components';
 import { getIsoDate, getPeriodRange, getPresetRange, isSameRange } from '../../domain/periods';
 import type { DateRange } from '../../domain/periods';
-import { useClock } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useMe';
 import { useOwnCorrectionRequests } from '../../hooks/useOwnCorrectionRequests';
 import { useOwnHours } from '../../hooks/useOwnHours';
 import { useShifts } from '../../hooks/useShifts';
 import { useSyncQueue } from '../../hooks/useSyncQueue';
+import { useToday } from '../../hooks/useToday';
 import { mergeHistoryEntries, type HistoryEntry } from './history/historyEntries';
 import { HistoryRow } from './history/HistoryRow';
 import { HoursSheet } from './history/HoursSheet';
@@ -26,7 +26,7 @@ export function HistoryScreen(): ReactNode {
   const { operations } = useSyncQueue();
   const hours = useOwnHours();
   const correctionRequests = useOwnCorrectionRequests();
-  const today = useClock(getIsoDate);
+  const today = useToday();
   const [isHoursSheetOpen, setIsHoursSheetOpen] = useState(false);
   const entries = mergeHistoryEntries(items, operations);
 

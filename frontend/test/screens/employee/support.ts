@@ -58,6 +58,7 @@ export async function renderCloseShift(options: RenderOptions = {}) {
   return phone;
 }
 
+/** Waits for the button to be enabled, and for the draft and validation work that it starts. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(button));

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +7,8 @@ import {
   Card,
   ConfirmDialog,
   LinkButton,
-  ListRow,
   Notice,
+  PhotoRow,
   RowGroup,
   TextField,
 } from '../../../components';
@@ -106,10 +105,8 @@ export function SummaryStep({ draft, onSelectStep, ...props }: SummaryStepProps)
         onSelectStep={onSelectStep}
       />
       <RowGroup>
-        <ListRow
-          leading={
-            <Image source={photoSource} style={{ width: 56, height: 56, borderRadius: 12 }} />
-          }
+        <PhotoRow
+          source={photoSource}
           title={`${t('common.figures.commission')} ${formatAmount(figures.commission)}`}
           subtitle={
             isShiftOpen ? `${formatTimeRange(shift.clockInAt, nowMs)} · ${hours}` : shift.shopName

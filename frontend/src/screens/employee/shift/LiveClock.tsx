@@ -6,12 +6,13 @@ import { formatElapsedTime } from '../../../domain/dateFormat';
 import { getIsoDate, getTimeOfDay } from '../../../domain/periods';
 import { useClock } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useToday';
 import type { OpenShift } from '../../../services/sync/openShift';
 
 export function WallClock(): ReactNode {
   const { formatDate } = useFormat();
   const time = useClock(getTimeOfDay);
-  const today = useClock(getIsoDate);
+  const today = useToday();
   return (
     <KeyFigure
       centered

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Notice, SectionHeader, Skeleton, StatGrid } from '../../../components';
-import { addPeriods, getIsoDate } from '../../../domain/periods';
-import { useClock } from '../../../hooks/useClock';
+import { addPeriods } from '../../../domain/periods';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OwnHours } from '../../../hooks/useOwnHours';
+import { useToday } from '../../../hooks/useToday';
 
 function WeekHours({ hours: { query, getTotal } }: { hours: OwnHours }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatHours } = useFormat();
-  const today = useClock(getIsoDate);
+  const today = useToday();
 
   if (!query.data && !query.isError) return <Skeleton count={1} />;
   if (!query.data) {
