@@ -12,10 +12,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.adapters.media_store import MediaStore
 from kasklaar.exports.document import convert_to_local_time
-from kasklaar.exports.filters import build_export_filters
 from kasklaar.models import Expense, Shift
 from kasklaar.schemas.photo import PhotoSize
 from kasklaar.schemas.report import DateRangeQuery
+from kasklaar.services.filters import bind_range_query
 from kasklaar.services.photos import get_storage_key
 from kasklaar.services.scope import Caller
 
@@ -36,15 +36,18 @@ def get_receipt_file_name(expense_date: date, expense_id: UUID) -> str:
 async def list_archive_entries(
     session: AsyncSession, caller: Caller, query: DateRangeQuery
 ) -> list[ArchiveEntry]:
+    shape, parameters = bind_range_query(caller, query)
     shifts = await session.execute(
         select(Shift.work_date, Shift.slip_number, Shift.sheet_photo_id).where(
-            *build_export_filters(caller, query, Shift), Shift.sheet_photo_id.is_not(None)
-        )
+            shape.build_condition(Shift), Shift.sheet_photo_id.is_not(None)
+        ),
+        parameters,
     )
     expenses = await session.execute(
         select(Expense.date, Expense.id, Expense.receipt_photo_id).where(
-            *build_export_filters(caller, query, Expense), Expense.receipt_photo_id.is_not(None)
-        )
+            shape.build_condition(Expense), Expense.receipt_photo_id.is_not(None)
+        ),
+        parameters,
     )
     sheets = [
         ArchiveEntry(get_sheet_file_name(row.work_date, row.slip_number), row.sheet_photo_id)

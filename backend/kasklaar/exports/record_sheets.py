@@ -5,7 +5,6 @@ from sqlalchemy import func, select
 from kasklaar.domain.enums import ReviewReason
 from kasklaar.domain.shift_totals import COINS_DENOMINATION
 from kasklaar.exports.document import AnyRow, Document
-from kasklaar.exports.filters import build_export_filters
 from kasklaar.exports.photo_archive import get_receipt_file_name, get_sheet_file_name
 from kasklaar.exports.sheet_fields import (
     AnySelect,
@@ -21,6 +20,7 @@ from kasklaar.exports.sheet_fields import (
 from kasklaar.exports.sheet_writer import CellType, CellValue
 from kasklaar.models import Adjustment, BanknoteCount, CashMovement, Expense, Member, Shift, Shop
 from kasklaar.services.expense_movements import EDITED_EXPENSE_VOID_REASON
+from kasklaar.services.filters import FilterShape
 
 DENOMINATIONS = (500, 200, 100, 50, 20, 10, 5)
 
@@ -43,7 +43,7 @@ SHIFT_IDENTITY_FIELDS = [
 ]
 
 
-def select_shifts(document: Document) -> AnySelect:
+def select_shifts(shape: FilterShape) -> AnySelect:
     counts = select(BanknoteCount).where(BanknoteCount.shift_id == Shift.id)
     quantities = counts.with_only_columns(
         func.jsonb_object_agg(BanknoteCount.denomination, BanknoteCount.quantity)
@@ -59,7 +59,7 @@ def select_shifts(document: Document) -> AnySelect:
             quantities.scalar_subquery().label("quantities"),
             coins.scalar_subquery().label("coins_srd"),
         )
-        .where(*build_export_filters(document.caller, document.query, Shift))
+        .where(shape.build_condition(Shift))
         .order_by(Shift.clock_in_at, Shift.id)
     )
 
@@ -105,7 +105,7 @@ SHIFT_SHEET = RecordSheet(
 )
 
 
-def select_adjustments(document: Document) -> AnySelect:
+def select_adjustments(shape: FilterShape) -> AnySelect:
     return (
         select(
             *Adjustment.__table__.columns,
@@ -116,7 +116,7 @@ def select_adjustments(document: Document) -> AnySelect:
             Shift.member_name,
         )
         .join_from(Adjustment, Shift)
-        .where(*build_export_filters(document.caller, document.query, Shift))
+        .where(shape.build_condition(Shift))
         .order_by(Shift.clock_in_at, Adjustment.created_at)
     )
 
@@ -146,7 +146,7 @@ ADJUSTMENT_SHEET = RecordSheet(
 )
 
 
-def select_expenses(document: Document) -> AnySelect:
+def select_expenses(shape: FilterShape) -> AnySelect:
     return (
         select(
             *Expense.__table__.columns,
@@ -155,7 +155,7 @@ def select_expenses(document: Document) -> AnySelect:
         )
         .join_from(Expense, Shop)
         .join_from(Expense, Member)
-        .where(*build_export_filters(document.caller, document.query, Expense))
+        .where(shape.build_condition(Expense))
         .order_by(Expense.date, Expense.created_at)
     )
 
@@ -193,12 +193,12 @@ EXPENSE_SHEET = RecordSheet(
 )
 
 
-def select_movements(document: Document) -> AnySelect:
+def select_movements(shape: FilterShape) -> AnySelect:
     return (
         select(
             *CashMovement.__table__.columns, CashMovement.shop_name, CashMovement.created_by_name
         )
-        .where(*build_export_filters(document.caller, document.query, CashMovement))
+        .where(shape.build_condition(CashMovement))
         .order_by(CashMovement.occurred_at, CashMovement.id)
     )
 

@@ -8,6 +8,7 @@ from sqlalchemy import Select
 
 from kasklaar.exports.document import AnyRow, Document
 from kasklaar.exports.sheet_writer import CellType, CellValue
+from kasklaar.services.filters import FilterShape
 
 AnySelect = Select[*tuple[Any, ...]]
 ValueReader = Callable[[AnyRow, Document], CellValue]
@@ -25,7 +26,7 @@ class Field:
 @dataclass(frozen=True)
 class RecordSheet:
     title_key: str
-    select_rows: Callable[[Document], AnySelect]
+    select_rows: Callable[[FilterShape], AnySelect]
     fields: list[Field]
     is_voided: Callable[[AnyRow], bool] = lambda _row: False
     printed_page_width: int = 1

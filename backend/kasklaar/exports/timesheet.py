@@ -12,10 +12,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.enums import Language
 from kasklaar.domain.shift_totals import ZERO
 from kasklaar.exports.document import Document, convert_to_local_time, format_date
-from kasklaar.exports.filters import build_export_filters
 from kasklaar.exports.pdf_layout import PRIMARY_COLOR, SECONDARY_TEXT_COLOR, PdfLayout
 from kasklaar.models import Adjustment, Shift
 from kasklaar.schemas.report import MemberTotals, ShiftTotals
+from kasklaar.services.filters import bind_range_query
 from kasklaar.services.staff_report import get_staff_report
 
 SHIFT_COLUMNS = [
@@ -46,19 +46,21 @@ class TimesheetMember(NamedTuple):
 async def write_timesheet(
     document: Document, member: TimesheetMember, path: Path, session: AsyncSession
 ) -> None:
+    shape, parameters = bind_range_query(document.caller, document.query)
     filters = [
-        *build_export_filters(document.caller, document.query, Shift),
+        shape.build_condition(Shift),
         Shift.member_id == member.id,
         Shift.clock_out_at.is_not(None),
     ]
     shifts = (
-        await session.scalars(select(Shift).where(*filters).order_by(Shift.clock_in_at))
+        await session.scalars(select(Shift).where(*filters).order_by(Shift.clock_in_at), parameters)
     ).all()
     adjustments = await session.scalars(
         select(Adjustment)
         .join(Shift)
         .where(*filters)
-        .order_by(Shift.clock_in_at, Adjustment.created_at)
+        .order_by(Shift.clock_in_at, Adjustment.created_at),
+        parameters,
     )
     report = await get_staff_report(session, document.caller, document.query)
     member_totals = next((row for row in report.members if row.member_id == member.id), None)

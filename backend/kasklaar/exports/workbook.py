@@ -16,6 +16,7 @@ from kasklaar.exports.record_sheets import (
 from kasklaar.exports.sheet_fields import RecordSheet
 from kasklaar.exports.sheet_writer import CellType, CellValue, Column, RowStyle, SheetWriter
 from kasklaar.schemas.report import ShiftTotals
+from kasklaar.services.filters import bind_range_query
 from kasklaar.services.reports import get_range_report
 from kasklaar.services.staff_report import get_staff_report
 
@@ -103,7 +104,8 @@ async def _write_records(
             for field in sheet.fields
         ]
     )
-    result = await session.stream(sheet.select_rows(document))
+    shape, parameters = bind_range_query(document.caller, document.query)
+    result = await session.stream(sheet.select_rows(shape), parameters)
     async for rows in result.partitions(ROWS_PER_FETCH):
         for row in rows:
             style = RowStyle.VOIDED if sheet.is_voided(row) else RowStyle.PLAIN

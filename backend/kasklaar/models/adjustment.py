@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kasklaar.domain.enums import AdjustmentType, CorrectionStatus, ReconciliationCause
@@ -42,11 +42,7 @@ class CorrectionRequest(Record):
         CheckConstraint(ONE_VALUE_SQL, name="one_value"),
         Index(None, "business_id", "created_at", "id"),
         Index(None, "member_id", "created_at", "id"),
-        Index(
-            "ix_correction_requests_open",
-            "business_id",
-            postgresql_where=text("decided_at IS NULL"),
-        ),
+        Index(None, "business_id", "status", "created_at", "id"),
     )
 
     business_id: Mapped[BusinessId]

@@ -9,6 +9,9 @@ from kasklaar.domain.enums import ExpenseCategory
 from kasklaar.domain.periods import get_current_time
 from kasklaar.models.base import BusinessId, CreationTime, MemberId, PhotoId, Record, ShopId
 
+LIST_ORDER = ("date", "created_at", "id")
+TOTAL_COLUMNS = ("category", "amount_srd", "voided")
+
 
 class Expense(Record):
     __tablename__ = "expenses"
@@ -16,8 +19,9 @@ class Expense(Record):
         UniqueConstraint("client_id", "created_by"),
         CheckConstraint("amount_srd > 0", name="positive_amount"),
         CheckConstraint("paid_from_till = (paid_at IS NOT NULL)", name="payment_time"),
-        Index(None, "business_id", "date", "created_at", "id"),
-        Index(None, "shop_id", "date", "created_at", "id"),
+        # The included columns let a total be summed from the index alone.
+        Index(None, "business_id", *LIST_ORDER, postgresql_include=["shop_id", *TOTAL_COLUMNS]),
+        Index(None, "shop_id", *LIST_ORDER, postgresql_include=["business_id", *TOTAL_COLUMNS]),
     )
 
     business_id: Mapped[BusinessId]

@@ -26,6 +26,7 @@ from kasklaar.schemas.shift import (
 from kasklaar.services import (
     adjustments,
     shift_closing,
+    shift_details,
     shift_opening,
     shifts,
 )
@@ -58,7 +59,7 @@ async def list_shifts(
 async def get_shift(
     session: AutocommitSession, caller: AnyMember, shift_id: UUID
 ) -> ShiftDetailResponse:
-    return await shifts.get_shift_detail(session, caller, shift_id)
+    return await shift_details.get_shift_detail(session, caller, shift_id)
 
 
 @router.post("/shifts/{shift_id}/force-close")

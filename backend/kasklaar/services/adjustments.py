@@ -19,7 +19,8 @@ from kasklaar.services.events import publish_change
 from kasklaar.services.locks import get_with_shop_lock, lock_record_creation
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.scope import Caller, reject_self_approval
-from kasklaar.services.shifts import get_shift_detail, reject_open_shift
+from kasklaar.services.shift_details import get_shift_detail
+from kasklaar.services.shifts import reject_open_shift
 
 MAX_HOURS_ADJUSTMENT = 1000
 TIMESTAMP_RESOLUTION = timedelta(microseconds=1)

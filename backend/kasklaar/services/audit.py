@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasklaar.domain.enums import AuditAction, Entity
+from kasklaar.domain.enums import AuditAction, Entity, Role
 from kasklaar.models import (
     AuditEntry,
     Business,
@@ -17,9 +17,11 @@ from kasklaar.models import (
     Shop,
 )
 from kasklaar.models.audit_entry import Snapshot
-from kasklaar.schemas.audit_entry import AuditEntryPage, AuditEntryQuery
-from kasklaar.services.pagination import Keyset
-from kasklaar.services.scope import Caller, select_visible
+from kasklaar.schemas.audit_entry import AuditEntryPage, AuditEntryQuery, AuditEntryResponse
+from kasklaar.services.filters import FilterShape, bind_filters
+from kasklaar.services.pagination import PagedList
+from kasklaar.services.rows import RowSelect, select_fields
+from kasklaar.services.scope import Caller
 
 AuditedRecord = Business | Shop | Member | Shift | Expense | CashMovement | CorrectionRequest
 
@@ -81,7 +83,12 @@ SNAPSHOT_FIELDS = {
     ],
 }
 
-AUDIT_KEYSET = Keyset(AuditEntry.at, AuditEntry.id)
+
+def _select_entries(shape: FilterShape) -> RowSelect:
+    return select_fields(AuditEntry, AuditEntryResponse).where(shape.build_condition(AuditEntry))
+
+
+AUDIT_LIST = PagedList(_select_entries, "at", "id")
 
 
 def take_snapshot(record: AuditedRecord) -> Snapshot:
@@ -104,7 +111,9 @@ async def write_audit_entry(
     session.add(
         AuditEntry(
             business_id=caller.business_id,
-            shop_ids=list({*_get_shop_ids(record), *_get_snapshot_shop_ids(before or {})}),
+            shop_ids=list(
+                {*_get_shop_ids(record), *map(UUID, _get_snapshot_shop_ids(before or {}))}
+            ),
             entity=ENTITY_BY_MODEL[type(record)],
             entity_id=record.id,
             action=action,
@@ -127,17 +136,17 @@ def _get_shop_ids(record: AuditedRecord) -> list[UUID]:
             return [record.shop_id]
 
 
-def _get_snapshot_shop_ids(snapshot: Snapshot) -> list[UUID]:
+def _get_snapshot_shop_ids(snapshot: Snapshot) -> list[str]:
     shop_ids = snapshot.get("shop_ids")
     if isinstance(shop_ids, list):
-        return [UUID(shop_id) for shop_id in shop_ids]
+        return shop_ids
     shop_id = snapshot.get("shop_id")
-    return [UUID(shop_id)] if isinstance(shop_id, str) else []
+    return [shop_id] if isinstance(shop_id, str) else []
 
 
-def _hide_other_shops(caller: Caller, snapshot: Snapshot) -> Snapshot:
+def _hide_other_shops(snapshot: Snapshot, own_shop_ids: set[str]) -> Snapshot:
     visible_ids = [
-        str(shop_id) for shop_id in _get_snapshot_shop_ids(snapshot) if caller.has_shop(shop_id)
+        shop_id for shop_id in _get_snapshot_shop_ids(snapshot) if shop_id in own_shop_ids
     ]
     if "shop_ids" in snapshot:
         return {**snapshot, "shop_ids": visible_ids}
@@ -149,12 +158,13 @@ def _hide_other_shops(caller: Caller, snapshot: Snapshot) -> Snapshot:
 async def list_audit_entries(
     session: AsyncSession, caller: Caller, query: AuditEntryQuery
 ) -> AuditEntryPage:
-    filters = query.model_dump(include={"entity_id", "entity", "member_id"}, exclude_none=True)
-    statement = select_visible(caller, AuditEntry).filter_by(**filters)
-    rows = await session.scalars(AUDIT_KEYSET.select_page(statement, query))
-    entries, next_cursor = AUDIT_KEYSET.split_page(rows.all(), query)
-    page = AuditEntryPage(items=entries, next_cursor=next_cursor)
-    for entry in page.items:
-        entry.before = entry.before and _hide_other_shops(caller, entry.before)
-        entry.after = _hide_other_shops(caller, entry.after)
-    return page
+    shape, parameters = bind_filters(
+        caller, entity_id=query.entity_id, entity=query.entity, member_id=query.member_id
+    )
+    entries, next_cursor = await AUDIT_LIST.fetch_page(session, shape, parameters, query)
+    if caller.role != Role.OWNER:
+        own_shop_ids = {str(shop_id) for shop_id in caller.shop_ids}
+        for entry in entries:
+            entry["before"] = entry["before"] and _hide_other_shops(entry["before"], own_shop_ids)
+            entry["after"] = _hide_other_shops(entry["after"], own_shop_ids)
+    return AuditEntryPage(items=entries, next_cursor=next_cursor)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction, MovementType, ReconciliationCause, Role
@@ -17,26 +17,39 @@ from kasklaar.schemas.cash_movement import (
 )
 from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.events import publish_change
+from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.locks import get_with_shop_lock, lock_record_creation, lock_shops
 from kasklaar.services.movement_rules import (
     reject_void_of_own_float,
     requires_confirmation,
     resolve_time_in_own_shift,
 )
-from kasklaar.services.pagination import Keyset
+from kasklaar.services.pagination import PagedList
 from kasklaar.services.reconciliation import reconcile_next_count
-from kasklaar.services.scope import Caller, get_visible, reject_self_approval, select_visible
+from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
+from kasklaar.services.scope import Caller, get_visible, reject_self_approval
 
-MOVEMENT_KEYSET = Keyset(CashMovement.occurred_at, CashMovement.id)
+
+def _select_movements(shape: FilterShape) -> RowSelect:
+    return select_fields(CashMovement, CashMovementResponse).where(
+        shape.build_condition(CashMovement)
+    )
+
+
+MOVEMENT_LIST = PagedList(_select_movements, "occurred_at", "id")
+OWN_MOVEMENT_QUERY = select_fields(CashMovement, CashMovementResponse).where(
+    CashMovement.created_by == bindparam("member_id"),
+    CashMovement.client_id == bindparam("client_id"),
+    CashMovement.expense_id.is_(None),
+    CashMovement.adjustment_id.is_(None),
+)
 
 
 async def list_cash_movements(
     session: AsyncSession, caller: Caller, query: CashMovementQuery
 ) -> CashMovementPage:
-    filters = query.model_dump(include={"shop_id"}, exclude_none=True)
-    statement = select_visible(caller, CashMovement).filter_by(**filters)
-    rows = await session.scalars(MOVEMENT_KEYSET.select_page(statement, query))
-    movements, next_cursor = MOVEMENT_KEYSET.split_page(rows.all(), query)
+    shape, parameters = bind_filters(caller, shop_id=query.shop_id)
+    movements, next_cursor = await MOVEMENT_LIST.fetch_page(session, shape, parameters, query)
     return CashMovementPage(items=movements, next_cursor=next_cursor)
 
 
@@ -51,16 +64,9 @@ async def create_cash_movement(
     session: AsyncSession, caller: Caller, clock: RequestClock, request: CashMovementCreate
 ) -> CashMovementResponse:
     await lock_record_creation(session, caller)
-    stored_movement = await session.scalar(
-        select(CashMovement).filter_by(
-            created_by=caller.member_id,
-            client_id=request.client_id,
-            expense_id=None,
-            adjustment_id=None,
-        )
-    )
-    if stored_movement is not None:
-        return CashMovementResponse.model_validate(stored_movement)
+    key = {"member_id": caller.member_id, "client_id": request.client_id}
+    if stored_rows := await fetch_rows(session, OWN_MOVEMENT_QUERY, key):
+        return CashMovementResponse.model_validate(stored_rows[0])
 
     movement_time = clock.resolve_time(
         "occurred_at", request.occurred_at, is_entered=request.is_time_entered
@@ -85,8 +91,8 @@ async def create_cash_movement(
     await reconcile_next_count(
         session, ReconciliationCause.LATE_MOVEMENT, movement.shop_id, movement.occurred_at
     )
-    await session.refresh(movement)
-    return CashMovementResponse.model_validate(movement)
+    [row] = await fetch_rows(session, OWN_MOVEMENT_QUERY, key)
+    return CashMovementResponse.model_validate(row)
 
 
 async def add_movement(session: AsyncSession, caller: Caller, movement: CashMovement) -> None:

@@ -20,20 +20,27 @@ from kasklaar.schemas.adjustment import (
 from kasklaar.services.adjustments import apply_adjustment, validate_change
 from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.events import publish_change
+from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.locks import get_with_shop_lock, lock_record_creation
-from kasklaar.services.pagination import Keyset
-from kasklaar.services.scope import Caller, get_visible, reject_self_approval, select_visible
+from kasklaar.services.pagination import PagedList
+from kasklaar.services.rows import RowSelect, select_fields
+from kasklaar.services.scope import Caller, get_visible, reject_self_approval
 
-REQUEST_KEYSET = Keyset(CorrectionRequest.created_at, CorrectionRequest.id)
+
+def _select_requests(shape: FilterShape) -> RowSelect:
+    return select_fields(CorrectionRequest, CorrectionRequestResponse).where(
+        shape.build_condition(CorrectionRequest)
+    )
+
+
+REQUEST_LIST = PagedList(_select_requests, "created_at", "id")
 
 
 async def list_correction_requests(
     session: AsyncSession, caller: Caller, query: CorrectionRequestQuery
 ) -> CorrectionRequestPage:
-    filters = query.model_dump(include={"status"}, exclude_none=True)
-    statement = select_visible(caller, CorrectionRequest).filter_by(**filters)
-    rows = await session.scalars(REQUEST_KEYSET.select_page(statement, query))
-    requests, next_cursor = REQUEST_KEYSET.split_page(rows.all(), query)
+    shape, parameters = bind_filters(caller, status=query.status)
+    requests, next_cursor = await REQUEST_LIST.fetch_page(session, shape, parameters, query)
     return CorrectionRequestPage(items=requests, next_cursor=next_cursor)
 
 

@@ -1,43 +1,48 @@
-from typing import Any
+from functools import cache
 
-from sqlalchemy import Select, exists, func, select, true
+from sqlalchemy import exists, func, literal_column, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasklaar.domain.periods import DateRange, get_current_date
+from kasklaar.domain.enums import Role
+from kasklaar.domain.periods import get_current_date
 from kasklaar.models import CashMovement, Shift, Shop
 from kasklaar.schemas.report import DashboardResponse, DashboardShop, Totals
-from kasklaar.services.scope import Caller, build_scope_filter
+from kasklaar.services.filters import FilterShape, bind_filters
+from kasklaar.services.rows import RowSelect, fetch_rows
+from kasklaar.services.scope import Caller, get_scope_condition
 from kasklaar.services.shops import SHOP_NAME_ORDER
 from kasklaar.services.totals import select_figures, select_totals
 
 
 async def get_dashboard(session: AsyncSession, caller: Caller) -> DashboardResponse:
     today = get_current_date()
-    figures = select_figures(caller, DateRange(today, today))
-    total_rows = await session.execute(
-        select_totals(figures)
-        .add_columns(figures.c.shop_id)
-        .group_by(func.rollup(figures.c.shop_id))
-    )
+    shape, parameters = bind_filters(caller, start_date=today, end_date=today)
+    total_rows = await fetch_rows(session, _select_totals_by_shop(shape), parameters)
     # The rollup's row for all shops has shop_id None.
-    totals_by_shop_id = {row.shop_id: Totals.model_validate(row) for row in total_rows}
+    totals_by_shop_id = {row["shop_id"]: Totals.model_validate(row) for row in total_rows}
 
     shops = []
-    for row in await session.execute(_select_shop_states(caller)):
-        has_activity = row.open_shift_count or row.flagged_shift_count
-        if row.active or has_activity or row.shop_id in totals_by_shop_id:
-            totals = totals_by_shop_id.get(row.shop_id, Totals())
-            shops.append(
-                DashboardShop(**row._asdict(), closed_shift_count=totals.shift_count, totals=totals)
-            )
+    for row in await fetch_rows(session, _select_shop_states(caller.role), parameters):
+        totals = totals_by_shop_id.get(row["shop_id"])
+        if row["active"] or row["open_shift_count"] or row["flagged_shift_count"] or totals:
+            totals = totals or Totals()
+            shops.append(DashboardShop(**row, closed_shift_count=totals.shift_count, totals=totals))
     return DashboardResponse(date=today, totals=totals_by_shop_id[None], shops=shops)
 
 
-def _select_shop_states(caller: Caller) -> Select[*tuple[Any, ...]]:
+@cache
+def _select_totals_by_shop(shape: FilterShape) -> RowSelect:
+    figures = select_figures(shape)
+    shop_id = figures.c.shop_id
+    return select_totals(figures).add_columns(shop_id).group_by(func.rollup(shop_id))
+
+
+@cache
+def _select_shop_states(role: Role) -> RowSelect:
     open_shifts = (
         select(Shift.shop_id, func.count().label("shift_count"))
-        .where(build_scope_filter(caller, Shift), Shift.clock_out_at.is_(None))
+        .where(get_scope_condition(role, Shift), Shift.clock_out_at.is_(None))
         .group_by(Shift.shop_id)
         .subquery()
     )
@@ -48,7 +53,7 @@ def _select_shop_states(caller: Caller) -> Select[*tuple[Any, ...]]:
         )
         # The condition on review_reason selects the partial index.
         .where(
-            build_scope_filter(caller, Shift),
+            get_scope_condition(role, Shift),
             Shift.review_reason.is_not(None),
             Shift.has_discrepancy,
         )
@@ -59,7 +64,7 @@ def _select_shop_states(caller: Caller) -> Select[*tuple[Any, ...]]:
         select(Shift.counted_at, Shift.counted_cash_srd)
         .where(Shift.shop_id == Shop.id, Shift.counted_at.is_not(None))
         .order_by(Shift.counted_at.desc(), Shift.client_id.desc())
-        .limit(1)
+        .limit(literal_column("1"))
         .lateral()
     )
     has_movement = exists().where(CashMovement.shop_id == Shop.id, ~CashMovement.voided)
@@ -79,6 +84,6 @@ def _select_shop_states(caller: Caller) -> Select[*tuple[Any, ...]]:
         .outerjoin(open_shifts, open_shifts.c.shop_id == Shop.id)
         .outerjoin(flagged_shifts, flagged_shifts.c.shop_id == Shop.id)
         .outerjoin(last_count, true())
-        .where(build_scope_filter(caller, Shop))
+        .where(get_scope_condition(role, Shop))
         .order_by(*SHOP_NAME_ORDER)
     )

@@ -1,13 +1,10 @@
-"""Date range validation and filters."""
+"""Date range validation."""
 
 from datetime import date
 
-from sqlalchemy import ColumnElement
-
-from kasklaar.domain.periods import DateRange, get_day_end, get_day_start
+from kasklaar.domain.periods import DateRange
 from kasklaar.errors import ErrorCode, RuleViolationError
 from kasklaar.limits import MAX_DATE_RANGE_DAYS
-from kasklaar.models import Expense, Shift
 
 
 def check_date_order(start_date: date | None, end_date: date | None) -> None:
@@ -26,26 +23,3 @@ def validate_date_range(start_date: date, end_date: date) -> DateRange:
             f"start_date={start_date} to end_date={end_date} exceeds {MAX_DATE_RANGE_DAYS} days",
         )
     return date_range
-
-
-def build_shift_date_filters(
-    start_date: date | None, end_date: date | None
-) -> list[ColumnElement[bool]]:
-    """A shift counts toward the day of its clock-in."""
-    filters = []
-    if start_date is not None:
-        filters.append(Shift.clock_in_at >= get_day_start(start_date))
-    if end_date is not None:
-        filters.append(Shift.clock_in_at < get_day_end(end_date))
-    return filters
-
-
-def build_expense_date_filters(
-    start_date: date | None, end_date: date | None
-) -> list[ColumnElement[bool]]:
-    filters = []
-    if start_date is not None:
-        filters.append(Expense.date >= start_date)
-    if end_date is not None:
-        filters.append(Expense.date <= end_date)
-    return filters

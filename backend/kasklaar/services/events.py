@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import Entity, Role
@@ -14,6 +14,8 @@ from kasklaar.services.scope import Caller
 EVENT_CHANNEL = "kasklaar_events"
 SESSION_REVOKED = "session.revoked"
 OPENING_FLOAT_CHANGED = "opening_float.changed"
+
+NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload", type_=Text)))
 
 
 class Event(BaseModel):
@@ -32,7 +34,7 @@ class Event(BaseModel):
 
 async def publish_event(session: AsyncSession, event: Event) -> None:
     """PostgreSQL delivers the event to every server process when the transaction commits."""
-    await session.execute(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))
+    await session.execute(NOTIFY_STATEMENT, {"payload": event.model_dump_json()})
 
 
 async def publish_change(

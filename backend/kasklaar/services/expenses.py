@@ -1,11 +1,11 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction
 from kasklaar.domain.request_clock import RequestClock
-from kasklaar.domain.shift_totals import ZERO
 from kasklaar.errors import ConflictError, ErrorCode
 from kasklaar.limits import MAX_PAGE_SIZE
 from kasklaar.models import Expense, Shop
@@ -19,31 +19,45 @@ from kasklaar.schemas.expense import (
     ExpenseUpdate,
 )
 from kasklaar.services.audit import list_audit_entries, take_snapshot, write_audit_entry
-from kasklaar.services.date_ranges import build_expense_date_filters, check_date_order
+from kasklaar.services.date_ranges import check_date_order
 from kasklaar.services.events import Event, publish_change, publish_event
 from kasklaar.services.expense_movements import add_expense_movement, update_expense_movement
+from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.locks import lock_record_creation
-from kasklaar.services.pagination import Keyset
+from kasklaar.services.pagination import PagedList
 from kasklaar.services.photos import check_own_photo
-from kasklaar.services.scope import Caller, check_visible_if_given, get_visible, select_visible
+from kasklaar.services.rows import RowSelect, select_fields
+from kasklaar.services.scope import Caller, check_visible_if_given, get_visible
+from kasklaar.services.totals import sum_or_zero
 
-EXPENSE_KEYSET = Keyset(Expense.date, Expense.created_at, Expense.id)
 CLEARABLE_FIELDS = {"note", "receipt_photo_id"}
+OWN_EXPENSE_QUERY = select(Expense).filter_by(
+    created_by=bindparam("member_id"), client_id=bindparam("client_id")
+)
+
+
+@cache
+def _select_total(shape: FilterShape) -> RowSelect:
+    total = select(sum_or_zero(Expense.amount_srd))
+    return total.where(shape.build_condition(Expense), ~Expense.voided)
+
+
+def _select_expenses(shape: FilterShape) -> RowSelect:
+    return select_fields(Expense, ExpenseResponse).where(shape.build_condition(Expense))
+
+
+EXPENSE_LIST = PagedList(_select_expenses, "date", "created_at", "id")
 
 
 async def list_expenses(session: AsyncSession, caller: Caller, query: ExpenseQuery) -> ExpensePage:
     check_date_order(query.start_date, query.end_date)
-    statement = (
-        select_visible(caller, Expense)
-        .filter_by(**query.model_dump(include={"shop_id"}, exclude_none=True))
-        .where(*build_expense_date_filters(query.start_date, query.end_date))
+    shape, parameters = bind_filters(
+        caller, start_date=query.start_date, end_date=query.end_date, shop_id=query.shop_id
     )
-    rows = await session.scalars(EXPENSE_KEYSET.select_page(statement, query))
-    expenses, next_cursor = EXPENSE_KEYSET.split_page(rows.all(), query)
+    expenses, next_cursor = await EXPENSE_LIST.fetch_page(session, shape, parameters, query)
     total_srd = None
     if query.cursor is None:
-        total = statement.with_only_columns(func.coalesce(func.sum(Expense.amount_srd), ZERO))
-        total_srd = await session.scalar(total.where(~Expense.voided))
+        total_srd = await session.scalar(_select_total(shape), parameters)
     return ExpensePage(items=expenses, next_cursor=next_cursor, total_srd=total_srd)
 
 
@@ -62,7 +76,7 @@ async def create_expense(
 ) -> ExpenseResponse:
     await lock_record_creation(session, caller)
     stored_expense = await session.scalar(
-        select(Expense).filter_by(created_by=caller.member_id, client_id=request.client_id)
+        OWN_EXPENSE_QUERY, {"member_id": caller.member_id, "client_id": request.client_id}
     )
     if stored_expense is not None:
         return ExpenseResponse.model_validate(stored_expense)

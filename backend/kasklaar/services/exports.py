@@ -21,7 +21,7 @@ from kasklaar.models import Business, Member, Shift, Shop
 from kasklaar.schemas.export import ExportQuery, TimesheetQuery
 from kasklaar.schemas.report import DateRangeQuery
 from kasklaar.services.date_ranges import validate_date_range
-from kasklaar.services.scope import Caller, build_scope_filter, check_visible_if_given, get_visible
+from kasklaar.services.scope import Caller, check_visible_if_given, get_scope_condition, get_visible
 
 
 async def export_workbook(
@@ -64,12 +64,13 @@ async def _get_timesheet_member(
 ) -> TimesheetMember:
     """A manager also gets the timesheet of someone who worked in their shop and has moved on."""
     has_visible_shift = exists().where(
-        build_scope_filter(caller, Shift), Shift.member_id == member_id
+        get_scope_condition(caller.role, Shift), Shift.member_id == member_id
     )
     display_name = await session.scalar(
         select(Member.display_name).where(
-            Member.id == member_id, build_scope_filter(caller, Member) | has_visible_shift
-        )
+            Member.id == member_id, get_scope_condition(caller.role, Member) | has_visible_shift
+        ),
+        caller.scope_parameters,
     )
     if display_name is None:
         raise NotFoundError(Member.__tablename__, member_id)

@@ -7,13 +7,21 @@ expense, shops by id, the business. A change of members takes the member list, t
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import BigInteger, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.models import Account, Business, CashMovement, CorrectionRequest, Shift, Shop
 from kasklaar.services.scope import Caller, get_visible
 
 ShopRecordT = TypeVar("ShopRecordT", Shift, CashMovement, CorrectionRequest)
+
+ADVISORY_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
+SHOP_LOCK_STATEMENT = (
+    select(Shop.id)
+    .where(Shop.id.in_(bindparam("shop_ids", expanding=True)))
+    .order_by(Shop.id)
+    .with_for_update(key_share=True)
+)
 
 
 async def lock_record_creation(session: AsyncSession, caller: Caller) -> None:
@@ -28,17 +36,12 @@ async def lock_member_list(session: AsyncSession, caller: Caller) -> None:
 
 async def _take_advisory_lock(session: AsyncSession, record_id: UUID) -> None:
     lock_key = int.from_bytes(record_id.bytes[:8], signed=True)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await session.execute(ADVISORY_LOCK_STATEMENT, {"key": lock_key})
 
 
 async def lock_shops(session: AsyncSession, *shop_ids: UUID) -> None:
     """Serialize changes to the shops' tills and shifts, so that none can miss another."""
-    await session.execute(
-        select(Shop.id)
-        .where(Shop.id.in_(shop_ids))
-        .order_by(Shop.id)
-        .with_for_update(key_share=True)
-    )
+    await session.execute(SHOP_LOCK_STATEMENT, {"shop_ids": list(shop_ids)})
 
 
 async def get_with_shop_lock(

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.models import Business, Member, Shift
@@ -9,6 +9,19 @@ from kasklaar.services.locks import lock_account
 from kasklaar.services.shift_opening import find_open_shift
 from kasklaar.services.shops import list_shops_by_name
 
+LAST_SHOP_ID = (
+    select(Shift.shop_id)
+    .where(Shift.member_id == Member.id)
+    .order_by(Shift.clock_in_at.desc())
+    .limit(literal_column("1"))
+    .scalar_subquery()
+)
+MEMBERSHIP_QUERY = (
+    select(Member, Business, LAST_SHOP_ID)
+    .join_from(Member, Business)
+    .where(Member.id == bindparam("member_id"))
+)
+
 
 async def get_me(session: AsyncSession, identity: Identity) -> MeResponse:
     if identity.caller is None:
@@ -18,17 +31,7 @@ async def get_me(session: AsyncSession, identity: Identity) -> MeResponse:
     if caller is None:
         return MeResponse(email=identity.email)
 
-    last_shop_id = (
-        select(Shift.shop_id)
-        .where(Shift.member_id == caller.member_id)
-        .order_by(Shift.clock_in_at.desc())
-        .limit(1)
-    )
-    result = await session.execute(
-        select(Member, Business, last_shop_id.scalar_subquery())
-        .join_from(Member, Business)
-        .where(Member.id == caller.member_id)
-    )
+    result = await session.execute(MEMBERSHIP_QUERY, {"member_id": caller.member_id})
     member, business, shop_id = result.one()
     return MeResponse(
         email=identity.email,

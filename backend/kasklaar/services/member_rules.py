@@ -9,7 +9,8 @@ from kasklaar.domain.enums import MemberStatus, Role
 from kasklaar.errors import ErrorCode, ForbiddenError, NotFoundError, RuleViolationError
 from kasklaar.models import CashMovement, Expense, Member, Shift, Shop
 from kasklaar.schemas.member import MemberUpdate
-from kasklaar.services.scope import Caller, build_scope_filter
+from kasklaar.services.scope import Caller
+from kasklaar.services.shops import list_shops_by_name
 
 
 def check_may_manage_role(caller: Caller, role: Role) -> None:
@@ -37,8 +38,8 @@ async def resolve_shop_ids(
 ) -> list[UUID]:
     """Return the new assignment. Shops outside the caller's scope stay as they are."""
     kept_ids = {shop_id for shop_id in current_ids if not caller.has_shop(shop_id)}
-    visible_ids = await session.scalars(select(Shop.id).where(build_scope_filter(caller, Shop)))
-    unknown_ids = set(requested_ids) - set(visible_ids) - kept_ids
+    visible_ids = {shop.id for shop in await list_shops_by_name(session, caller)}
+    unknown_ids = set(requested_ids) - visible_ids - kept_ids
     if unknown_ids:
         raise NotFoundError(Shop.__tablename__, min(unknown_ids))
     return sorted(kept_ids.union(requested_ids))

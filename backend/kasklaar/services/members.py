@@ -16,6 +16,7 @@ from kasklaar.schemas.member import (
     MemberUpdate,
 )
 from kasklaar.services.audit import take_snapshot, write_audit_entry
+from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.invites import has_active_membership, publish_member_event, send_invite
 from kasklaar.services.locks import lock_account, lock_member_list
 from kasklaar.services.member_rules import (
@@ -24,21 +25,26 @@ from kasklaar.services.member_rules import (
     check_owner_remains,
     resolve_shop_ids,
 )
-from kasklaar.services.pagination import Keyset
-from kasklaar.services.scope import Caller, get_visible, select_visible
+from kasklaar.services.pagination import PagedList
+from kasklaar.services.rows import Row, RowSelect, select_fields
+from kasklaar.services.scope import Caller, get_visible
 
-MEMBER_KEYSET = Keyset(Member.created_at, Member.id)
+
+def _select_members(shape: FilterShape) -> RowSelect:
+    return select_fields(Member, MemberResponse).where(shape.build_condition(Member))
 
 
-def build_member_response(caller: Caller, member: Member) -> MemberResponse:
+MEMBER_LIST = PagedList(_select_members, "created_at", "id")
+
+
+def build_member_response(caller: Caller, member: Member | Row) -> MemberResponse:
     response = MemberResponse.model_validate(member)
-    response.shop_ids = [shop_id for shop_id in member.shop_ids if caller.has_shop(shop_id)]
+    response.shop_ids = [shop_id for shop_id in response.shop_ids if caller.has_shop(shop_id)]
     return response
 
 
 async def list_members(session: AsyncSession, caller: Caller, query: PageQuery) -> MemberPage:
-    rows = await session.scalars(MEMBER_KEYSET.select_page(select_visible(caller, Member), query))
-    members, next_cursor = MEMBER_KEYSET.split_page(rows.all(), query)
+    members, next_cursor = await MEMBER_LIST.fetch_page(session, *bind_filters(caller), query)
     items = [build_member_response(caller, member) for member in members]
     return MemberPage(items=items, next_cursor=next_cursor)
 

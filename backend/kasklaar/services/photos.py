@@ -1,11 +1,13 @@
+from functools import cache
 from uuid import UUID, uuid5
 
 from anyio import CapacityLimiter, to_thread
-from sqlalchemy import exists, or_, select
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.adapters.media_store import MediaStore
+from kasklaar.domain.enums import Role
 from kasklaar.domain.jpeg import reencode_photo
 from kasklaar.errors import NotFoundError
 from kasklaar.limits import UPLOADS_PER_ACCOUNT
@@ -13,10 +15,16 @@ from kasklaar.models import Expense, Member, Photo, Shift
 from kasklaar.schemas.photo import PhotoResponse, PhotoSize, PhotoUpload
 from kasklaar.services.auth_sessions import Identity
 from kasklaar.services.rate_limits import consume_rate_limit
-from kasklaar.services.scope import Caller, build_scope_filter
+from kasklaar.services.rows import RowSelect
+from kasklaar.services.scope import Caller, get_scope_condition
 
 # A decoded photo takes tens of megabytes, so few are decoded at a time.
 DECODING_LIMITER = CapacityLimiter(2)
+
+IS_OWN_PHOTO = exists().where(
+    Photo.id == bindparam("photo_id"), Photo.account_id == bindparam("account_id")
+)
+OWN_PHOTO_QUERY = select(IS_OWN_PHOTO)
 
 
 def get_storage_key(photo_id: UUID, size: PhotoSize) -> str:
@@ -59,23 +67,29 @@ async def store_photo(
 
 
 async def check_own_photo(session: AsyncSession, account_id: UUID, photo_id: UUID) -> None:
-    if await session.scalar(select(Photo.id).filter_by(id=photo_id, account_id=account_id)) is None:
+    if not await session.scalar(OWN_PHOTO_QUERY, {"photo_id": photo_id, "account_id": account_id}):
         raise NotFoundError(Photo.__tablename__, photo_id)
 
 
 async def read_photo(
     session: AsyncSession, media_store: MediaStore, caller: Caller, photo_id: UUID, size: PhotoSize
 ) -> bytes:
-    """A photo is visible with its shift or expense, and to its uploader until it has one."""
-    shift = exists().where(Shift.sheet_photo_id == photo_id)
-    expense = exists().where(Expense.receipt_photo_id == photo_id)
-    own_upload = exists().where(Photo.id == photo_id, Photo.account_id == caller.account_id)
-    is_visible = or_(
-        shift.where(build_scope_filter(caller, Shift)),
-        expense.where(build_scope_filter(caller, Expense)),
-        own_upload & ~shift & ~expense,
-    )
-    if not await session.scalar(select(is_visible)):
+    parameters = caller.scope_parameters | {"photo_id": photo_id, "account_id": caller.account_id}
+    if not await session.scalar(_select_visibility(caller.role), parameters):
         raise NotFoundError(Photo.__tablename__, photo_id)
     await session.close()
     return await media_store.read_file(get_storage_key(photo_id, size))
+
+
+@cache
+def _select_visibility(role: Role) -> RowSelect:
+    """A photo is visible with its shift or expense, and to its uploader until it has one."""
+    shift = exists().where(Shift.sheet_photo_id == bindparam("photo_id"))
+    expense = exists().where(Expense.receipt_photo_id == bindparam("photo_id"))
+    return select(
+        or_(
+            shift.where(get_scope_condition(role, Shift)),
+            expense.where(get_scope_condition(role, Expense)),
+            IS_OWN_PHOTO & ~shift & ~expense,
+        )
+    )

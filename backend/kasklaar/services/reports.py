@@ -1,10 +1,13 @@
+from dataclasses import asdict
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, tuple_
+from sqlalchemy import func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.periods import DateRange, get_period_range, get_previous_period_range
 from kasklaar.models import Shop
+from kasklaar.schemas.business import ShopResponse
 from kasklaar.schemas.report import (
     CategoryTotal,
     DailyTotals,
@@ -14,18 +17,22 @@ from kasklaar.schemas.report import (
     ShopTotals,
     Totals,
 )
+from kasklaar.services.filters import FilterShape, bind_filters
+from kasklaar.services.rows import RowSelect, fetch_rows
 from kasklaar.services.scope import Caller, get_visible
 from kasklaar.services.shops import list_shops_by_name
 from kasklaar.services.totals import select_figures, select_totals
+
+NO_TOTALS = Totals()
 
 
 async def get_report(session: AsyncSession, caller: Caller, query: ReportQuery) -> ReportResponse:
     date_range = get_period_range(query.period, query.date)
     report = await get_range_report(session, caller, date_range, query.shop)
     previous_range = get_previous_period_range(query.period, query.date)
-    previous_figures = select_figures(caller, previous_range, query.shop)
-    previous_totals = (await session.execute(select_totals(previous_figures))).one()
-    return ReportResponse(**dict(report), previous_net_result_srd=previous_totals.net_result_srd)
+    shape, parameters = bind_filters(caller, **asdict(previous_range), shop_id=query.shop)
+    previous_net_result_srd = await session.scalar(_select_net_result(shape), parameters)
+    return ReportResponse(**dict(report), previous_net_result_srd=previous_net_result_srd)
 
 
 async def get_range_report(
@@ -34,27 +41,21 @@ async def get_range_report(
     if shop_id is None:
         shops = await list_shops_by_name(session, caller)
     else:
-        shops = [await get_visible(session, caller, Shop, shop_id)]
+        shops = [ShopResponse.model_validate(await get_visible(session, caller, Shop, shop_id))]
 
-    figures = select_figures(caller, date_range, shop_id)
-    group_columns = (figures.c.date, figures.c.shop_id, figures.c.category)
-    rows = await session.execute(
-        select_totals(figures)
-        .add_columns(*group_columns, func.grouping(figures.c.category).label("spans_categories"))
-        .group_by(func.grouping_sets(tuple_(), *group_columns))
-    )
-    totals = Totals()
-    totals_by_date = {day: Totals() for day in date_range.list_dates()}
+    shape, parameters = bind_filters(caller, **asdict(date_range), shop_id=shop_id)
+    totals = NO_TOTALS
+    totals_by_date = dict.fromkeys(date_range.list_dates(), NO_TOTALS)
     totals_by_shop_id = {}
     category_totals = []
-    for row in rows:
-        if row.date is not None:
-            totals_by_date[row.date] = Totals.model_validate(row)
-        elif row.shop_id is not None:
-            totals_by_shop_id[row.shop_id] = Totals.model_validate(row)
-        elif row.category is not None:
+    for row in await fetch_rows(session, _select_grouped_totals(shape), parameters):
+        if row["date"] is not None:
+            totals_by_date[row["date"]] = Totals.model_validate(row)
+        elif row["shop_id"] is not None:
+            totals_by_shop_id[row["shop_id"]] = Totals.model_validate(row)
+        elif row["category"] is not None:
             category_totals.append(CategoryTotal.model_validate(row))
-        elif row.spans_categories:
+        elif row["spans_categories"]:
             totals = Totals.model_validate(row)
 
     return RangeReport(
@@ -66,10 +67,28 @@ async def get_range_report(
             ShopTotals(
                 shop_id=shop.id,
                 shop_name=shop.name,
-                totals=totals_by_shop_id.get(shop.id, Totals()),
+                totals=totals_by_shop_id.get(shop.id, NO_TOTALS),
             )
             for shop in shops
             if shop.active or shop.id in totals_by_shop_id
         ],
         category_totals=sorted(category_totals, key=lambda item: item.expenses_srd, reverse=True),
     )
+
+
+@cache
+def _select_grouped_totals(shape: FilterShape) -> RowSelect:
+    """One row for each day, each shop and each category, and one for all."""
+    figures = select_figures(shape)
+    group_columns = (figures.c.date, figures.c.shop_id, figures.c.category)
+    return (
+        select_totals(figures)
+        .add_columns(*group_columns, func.grouping(figures.c.category).label("spans_categories"))
+        .group_by(func.grouping_sets(tuple_(), *group_columns))
+    )
+
+
+@cache
+def _select_net_result(shape: FilterShape) -> RowSelect:
+    """PostgreSQL skips the sums that the net result does not need."""
+    return select(select_totals(select_figures(shape)).subquery().c.net_result_srd)

@@ -2,47 +2,25 @@
 
 from datetime import timedelta
 
-from sqlalchemy import Subquery, Text, cast, func, literal, null, or_, select, union_all
+from sqlalchemy import Subquery, Text, bindparam, cast, func, literal, null, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasklaar.domain.enums import ReviewReason
+from kasklaar.domain.enums import CorrectionStatus, ReviewReason
 from kasklaar.domain.periods import get_current_time
 from kasklaar.models import CashMovement, CorrectionRequest, Member, Shift, Shop
 from kasklaar.schemas.common import PageQuery
 from kasklaar.schemas.review_queue import ReviewQueuePage
-from kasklaar.services.pagination import Keyset
-from kasklaar.services.scope import Caller, build_scope_filter
+from kasklaar.services.filters import FilterShape, bind_filters
+from kasklaar.services.pagination import PagedList
+from kasklaar.services.rows import RowSelect
+from kasklaar.services.scope import Caller
 
 LONG_OPEN_DURATION = timedelta(hours=12)
 
 
-async def get_review_queue(
-    session: AsyncSession, caller: Caller, query: PageQuery
-) -> ReviewQueuePage:
-    items = _select_items(caller)
-    keyset = Keyset(items.c.occurred_at, items.c.entity_id)
-    statement = (
-        select(items, Shop.name.label("shop_name"), Member.display_name.label("member_name"))
-        .join(Shop, Shop.id == items.c.shop_id)
-        .join(Member, Member.id == items.c.member_id)
-    )
-    result = await session.execute(keyset.select_page(statement, query))
-    rows, next_cursor = keyset.split_page(result.all(), query)
-    counts = await session.execute(
-        select(func.count(), func.count().filter(items.c.reason_code == ReviewReason.FLAGGED))
-    )
-    total_count, discrepancy_count = counts.one()
-    return ReviewQueuePage(
-        items=rows,
-        next_cursor=next_cursor,
-        total_count=total_count,
-        discrepancy_count=discrepancy_count,
-    )
-
-
-def _select_items(caller: Caller) -> Subquery:
+def _select_items(shape: FilterShape) -> Subquery:
     is_open_too_long = Shift.clock_out_at.is_(None) & (
-        Shift.clock_in_at < get_current_time() - LONG_OPEN_DURATION
+        Shift.clock_in_at < bindparam("long_open_time")
     )
     shifts = select(
         Shift.id.label("entity_id"),
@@ -55,9 +33,7 @@ def _select_items(caller: Caller) -> Subquery:
         Shift.adjusted_hours.label("hours"),
         cast(null(), Text).label("movement_type"),
         cast(null(), Text).label("adjustment_type"),
-    ).where(
-        build_scope_filter(caller, Shift), or_(Shift.review_reason.is_not(None), is_open_too_long)
-    )
+    ).where(shape.build_condition(Shift), or_(Shift.review_reason.is_not(None), is_open_too_long))
     movements = select(
         CashMovement.id,
         literal(ReviewReason.UNCONFIRMED_MOVEMENT.value),
@@ -69,7 +45,7 @@ def _select_items(caller: Caller) -> Subquery:
         null(),
         CashMovement.movement_type,
         null(),
-    ).where(build_scope_filter(caller, CashMovement), CashMovement.needs_confirmation)
+    ).where(shape.build_condition(CashMovement), CashMovement.needs_confirmation)
     correction_requests = select(
         CorrectionRequest.id,
         literal(ReviewReason.CORRECTION_REQUESTED.value),
@@ -81,5 +57,41 @@ def _select_items(caller: Caller) -> Subquery:
         CorrectionRequest.hours,
         null(),
         CorrectionRequest.adjustment_type,
-    ).where(build_scope_filter(caller, CorrectionRequest), CorrectionRequest.decided_at.is_(None))
+    ).where(
+        shape.build_condition(CorrectionRequest), CorrectionRequest.status == CorrectionStatus.OPEN
+    )
     return union_all(shifts, movements, correction_requests).subquery("review_items")
+
+
+def _select_queue(shape: FilterShape) -> RowSelect:
+    """Each row also has the counts of the whole queue."""
+    items = _select_items(shape)
+    is_flagged = items.c.reason_code == ReviewReason.FLAGGED
+    queue = select(
+        items,
+        func.count().over().label("total_count"),
+        func.count().filter(is_flagged).over().label("discrepancy_count"),
+    ).subquery()
+    shop_name = select(Shop.name).where(Shop.id == queue.c.shop_id)
+    member_name = select(Member.display_name).where(Member.id == queue.c.member_id)
+    return select(queue, shop_name.label("shop_name"), member_name.label("member_name"))
+
+
+REVIEW_LIST = PagedList(_select_queue, "occurred_at", "entity_id")
+
+
+async def get_review_queue(
+    session: AsyncSession, caller: Caller, query: PageQuery
+) -> ReviewQueuePage:
+    shape, parameters = bind_filters(caller)
+    parameters["long_open_time"] = get_current_time() - LONG_OPEN_DURATION
+    rows, next_cursor = await REVIEW_LIST.fetch_page(session, shape, parameters, query)
+    count_rows = rows
+    if not rows and query.cursor is not None:
+        count_rows = await REVIEW_LIST.fetch_rows(session, shape, parameters, PageQuery(limit=1))
+    return ReviewQueuePage(
+        items=rows,
+        next_cursor=next_cursor,
+        total_count=count_rows[0]["total_count"] if count_rows else 0,
+        discrepancy_count=count_rows[0]["discrepancy_count"] if count_rows else 0,
+    )

@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, false, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, false, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import Role
@@ -25,6 +27,12 @@ ScopedT = TypeVar(
     "ScopedT", Shop, Member, Shift, Expense, CashMovement, CorrectionRequest, AuditEntry
 )
 
+# `Caller.scope_parameters` has the values of these placeholders.
+BUSINESS_ID = bindparam("scope_business_id", type_=Uuid)
+MEMBER_ID = bindparam("scope_member_id", type_=Uuid)
+SHOP_ID_LIST = bindparam("scope_shop_id_list", type_=Uuid, expanding=True)
+SHOP_ID_ARRAY = bindparam("scope_shop_id_array", type_=ARRAY(Uuid))
+
 
 @dataclass(frozen=True)
 class Caller:
@@ -40,55 +48,71 @@ class Caller:
     def has_shop(self, shop_id: UUID) -> bool:
         return self.role == Role.OWNER or shop_id in self.shop_ids
 
+    @property
+    def scope_parameters(self) -> dict[str, object]:
+        return {
+            BUSINESS_ID.key: self.business_id,
+            MEMBER_ID.key: self.member_id,
+            SHOP_ID_LIST.key: self.shop_ids,
+            SHOP_ID_ARRAY.key: self.shop_ids,
+        }
 
-def build_scope_filter(caller: Caller, model: type[ScopedRecord]) -> ColumnElement[bool]:
-    in_business = model.business_id == caller.business_id
-    match caller.role:
+
+@cache
+def get_scope_condition(role: Role, model: type[ScopedRecord]) -> ColumnElement[bool]:
+    """Execute a statement that has this condition with `Caller.scope_parameters`."""
+    in_business = model.business_id == BUSINESS_ID
+    match role:
         case Role.OWNER:
             return in_business
         case Role.MANAGER:
-            return in_business & _build_manager_filter(caller, model)
+            return in_business & _build_manager_condition(model)
         case Role.EMPLOYEE:
-            return in_business & _build_employee_filter(caller, model)
+            return in_business & _build_employee_condition(model)
 
 
-def _build_manager_filter(caller: Caller, model: type[ScopedRecord]) -> ColumnElement[bool]:
+def _build_manager_condition(model: type[ScopedRecord]) -> ColumnElement[bool]:
     if issubclass(model, Shop):
-        return Shop.id.in_(caller.shop_ids)
+        return Shop.id.in_(SHOP_ID_LIST)
     if issubclass(model, Member):
         return or_(
-            Member.id == caller.member_id,
+            Member.id == MEMBER_ID,
             Member.role == Role.OWNER,
-            Member.shop_ids.overlap(caller.shop_ids),
+            Member.shop_ids.overlap(SHOP_ID_ARRAY),
         )
     if issubclass(model, AuditEntry):
-        shares_shop: ColumnElement[bool] = AuditEntry.shop_ids.overlap(caller.shop_ids)
+        shares_shop: ColumnElement[bool] = AuditEntry.shop_ids.overlap(SHOP_ID_ARRAY)
         return shares_shop
-    return model.shop_id.in_(caller.shop_ids)
+    return model.shop_id.in_(SHOP_ID_LIST)
 
 
-def _build_employee_filter(caller: Caller, model: type[ScopedRecord]) -> ColumnElement[bool]:
+def _build_employee_condition(model: type[ScopedRecord]) -> ColumnElement[bool]:
     if issubclass(model, Shop):
-        return Shop.id.in_(caller.shop_ids)
+        return Shop.id.in_(SHOP_ID_LIST)
     if issubclass(model, Member):
-        return Member.id == caller.member_id
+        return Member.id == MEMBER_ID
     if issubclass(model, Shift | CorrectionRequest):
-        return model.member_id == caller.member_id
+        return model.member_id == MEMBER_ID
     if issubclass(model, CashMovement):
-        return CashMovement.created_by == caller.member_id
+        return CashMovement.created_by == MEMBER_ID
     return false()
 
 
-def select_visible(caller: Caller, model: type[ScopedT]) -> Select[ScopedT]:
-    return select(model).where(build_scope_filter(caller, model))
+@cache
+def _select_by_id(role: Role, model: type[ScopedT]) -> Select[ScopedT]:
+    return (
+        select(model)
+        .where(get_scope_condition(role, model), model.id == bindparam("id"))
+        .execution_options(populate_existing=True)
+    )
 
 
 async def get_visible(
     session: AsyncSession, caller: Caller, model: type[ScopedT], record_id: UUID
 ) -> ScopedT:
     """Read the record afresh. One outside the caller's scope is reported like an unknown id."""
-    statement = select_visible(caller, model).where(model.id == record_id)
-    record = await session.scalar(statement.execution_options(populate_existing=True))
+    statement: Select[ScopedT] = _select_by_id(caller.role, model)
+    record = await session.scalar(statement, caller.scope_parameters | {"id": record_id})
     if record is None:
         raise NotFoundError(model.__tablename__, record_id)
     return record

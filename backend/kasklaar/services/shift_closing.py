@@ -4,7 +4,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, literal_column, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction, ReconciliationCause, Role, ShiftStatus
@@ -33,7 +33,41 @@ from kasklaar.services.opening_float import calculate_opening_float
 from kasklaar.services.photos import check_own_photo
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.scope import Caller, reject_self_approval
-from kasklaar.services.shifts import get_shift_detail
+from kasklaar.services.shift_details import get_shift_detail
+
+IS_STORED_CLOSE = Shift.close_client_id == bindparam("close_client_id")
+OWN_SHIFT_QUERY = (
+    select(Shift)
+    .where(
+        Shift.member_id.in_(select(Member.id).filter_by(auth_user_id=bindparam("account_id"))),
+        IS_STORED_CLOSE | (Shift.client_id == bindparam("shift_client_id")),
+    )
+    .order_by(IS_STORED_CLOSE.desc().nulls_last())
+    .limit(literal_column("1"))
+)
+OWN_SHOP_LOCK_STATEMENT = (
+    select(Shop.id)
+    .where(Shop.id == OWN_SHIFT_QUERY.with_only_columns(Shift.shop_id).scalar_subquery())
+    .with_for_update(key_share=True)
+)
+SLIP_NUMBER_STATEMENT = (
+    update(Business)
+    .where(Business.id == bindparam("business_id"))
+    .values(last_slip_number=Business.last_slip_number + 1)
+    .returning(Business.last_slip_number, Business.tolerance_srd)
+    .execution_options(synchronize_session=False)
+)
+MARK_OVERLAPS_STATEMENT = (
+    update(Shift)
+    .where(
+        Shift.member_id == bindparam("own_member_id"),
+        Shift.clock_in_at < bindparam("end_time"),
+        Shift.clock_out_at > bindparam("start_time"),
+    )
+    .values(overlapping=True)
+    .returning(Shift.id)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def close_shift(
@@ -110,20 +144,13 @@ async def _lock_own_shift(
     session: AsyncSession, identity: Identity, request: CloseShiftRequest
 ) -> Shift:
     """Return the shift that this close already ended, or else the one that it names."""
-    own_member_ids = select(Member.id).where(Member.auth_user_id == identity.account_id)
-    is_stored_close = Shift.close_client_id == request.client_id
-    own_shift = (
-        select(Shift)
-        .where(
-            Shift.member_id.in_(own_member_ids),
-            is_stored_close | (Shift.client_id == request.shift_client_id),
-        )
-        .order_by(is_stored_close.desc().nulls_last())
-        .limit(1)
-    )
-    shop_id = own_shift.with_only_columns(Shift.shop_id).scalar_subquery()
-    await session.execute(select(Shop.id).where(Shop.id == shop_id).with_for_update(key_share=True))
-    shift = await session.scalar(own_shift)
+    parameters = {
+        "account_id": identity.account_id,
+        "close_client_id": request.client_id,
+        "shift_client_id": request.shift_client_id,
+    }
+    await session.execute(OWN_SHOP_LOCK_STATEMENT, parameters)
+    shift = await session.scalar(OWN_SHIFT_QUERY, parameters)
     if shift is None:
         identity.require_caller()
         raise NotFoundError(Shift.__tablename__, request.shift_client_id)
@@ -132,12 +159,7 @@ async def _lock_own_shift(
 
 async def _allocate_slip_number(session: AsyncSession, business_id: UUID) -> tuple[int, Decimal]:
     """Return the next slip number and the current tolerance. A rollback leaves no gap."""
-    result = await session.execute(
-        update(Business)
-        .where(Business.id == business_id)
-        .values(last_slip_number=Business.last_slip_number + 1)
-        .returning(Business.last_slip_number, Business.tolerance_srd)
-    )
+    result = await session.execute(SLIP_NUMBER_STATEMENT, {"business_id": business_id})
     slip_number, tolerance_srd = result.one()
     return slip_number, tolerance_srd
 
@@ -145,15 +167,12 @@ async def _allocate_slip_number(session: AsyncSession, business_id: UUID) -> tup
 async def _set_clock_out(session: AsyncSession, shift: Shift, clock_out_at: datetime) -> None:
     """Set the hours and labor cost, and mark the member's shifts that overlap this one."""
     overlapping_shifts = await session.scalars(
-        update(Shift)
-        .where(
-            Shift.member_id == shift.member_id,
-            Shift.clock_in_at < clock_out_at,
-            Shift.clock_out_at > shift.clock_in_at,
-        )
-        .values(overlapping=True)
-        .returning(Shift.id)
-        .execution_options(synchronize_session=False)
+        MARK_OVERLAPS_STATEMENT,
+        {
+            "own_member_id": shift.member_id,
+            "start_time": shift.clock_in_at,
+            "end_time": clock_out_at,
+        },
     )
     shift.overlapping = overlapping_shifts.first() is not None
     shift.clock_out_at = clock_out_at

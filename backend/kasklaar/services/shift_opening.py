@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import ShiftStatus
@@ -9,29 +9,34 @@ from kasklaar.schemas.shift import ClockInRequest, ShiftResponse
 from kasklaar.services.events import publish_change
 from kasklaar.services.locks import lock_record_creation
 from kasklaar.services.opening_float import calculate_opening_float
+from kasklaar.services.rows import fetch_rows, select_fields
 from kasklaar.services.scope import Caller
+
+IS_OWN_SHIFT = Shift.member_id == bindparam("member_id")
+OPEN_SHIFT_QUERY = select(Shift).where(IS_OWN_SHIFT, Shift.clock_out_at.is_(None))
+STORED_OR_OPEN_SHIFT_QUERY = select_fields(Shift, ShiftResponse).where(
+    IS_OWN_SHIFT, (Shift.client_id == bindparam("client_id")) | Shift.clock_out_at.is_(None)
+)
+SHOP_QUERY = select(Shop).filter_by(id=bindparam("shop_id"), business_id=bindparam("business_id"))
 
 
 async def find_open_shift(session: AsyncSession, caller: Caller) -> Shift | None:
-    return await session.scalar(
-        select(Shift).where(Shift.member_id == caller.member_id, Shift.clock_out_at.is_(None))
-    )
+    return await session.scalar(OPEN_SHIFT_QUERY, {"member_id": caller.member_id})
 
 
 async def clock_in(
     session: AsyncSession, caller: Caller, clock: RequestClock, request: ClockInRequest
 ) -> ShiftResponse:
     await lock_record_creation(session, caller)
-    stored_shift = await session.scalar(
-        select(Shift).filter_by(member_id=caller.member_id, client_id=request.client_id)
-    )
-    if stored_shift is not None:
-        return ShiftResponse.model_validate(stored_shift)
+    key = {"member_id": caller.member_id, "client_id": request.client_id}
+    rows = await fetch_rows(session, STORED_OR_OPEN_SHIFT_QUERY, key)
+    for row in rows:
+        if row["client_id"] == request.client_id:
+            return ShiftResponse.model_validate(row)
 
     await _check_shop(session, caller, request)
-    open_shift = await find_open_shift(session, caller)
-    if open_shift is not None:
-        raise ConflictError(ErrorCode.OPEN_SHIFT_EXISTS, f"shift_id={open_shift.id} is still open")
+    if rows:
+        raise ConflictError(ErrorCode.OPEN_SHIFT_EXISTS, f"shift_id={rows[0]['id']} is still open")
 
     clock_in_time = clock.resolve_tap_time(request.clock_in_at)
     opening_float = await calculate_opening_float(session, request.shop_id, clock_in_time.value)
@@ -48,15 +53,16 @@ async def clock_in(
         status=ShiftStatus.OPEN,
     )
     session.add(shift)
-    await session.flush()
-    await session.refresh(shift)
+    [row] = await fetch_rows(session, STORED_OR_OPEN_SHIFT_QUERY, key)
     await publish_change(session, shift, "opened")
-    return ShiftResponse.model_validate(shift)
+    return ShiftResponse.model_validate(row)
 
 
 async def _check_shop(session: AsyncSession, caller: Caller, request: ClockInRequest) -> None:
-    shop = await session.get(Shop, request.shop_id)
-    if shop is None or shop.business_id != caller.business_id:
+    shop = await session.scalar(
+        SHOP_QUERY, {"shop_id": request.shop_id, "business_id": caller.business_id}
+    )
+    if shop is None:
         raise NotFoundError(Shop.__tablename__, request.shop_id)
     if not caller.has_shop(shop.id):
         raise RuleViolationError(

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import func
@@ -10,21 +10,36 @@ from kasklaar.schemas.business import ShopCreate, ShopPage, ShopResponse, ShopUp
 from kasklaar.schemas.common import PageQuery
 from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.events import Event, publish_event
-from kasklaar.services.pagination import Keyset
-from kasklaar.services.scope import Caller, get_visible, select_visible
+from kasklaar.services.filters import FilterShape, bind_filters
+from kasklaar.services.pagination import PagedList
+from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
+from kasklaar.services.scope import Caller, get_visible
 
-SHOP_KEYSET = Keyset(Shop.created_at, Shop.id)
 SHOP_NAME_ORDER = (func.lower(Shop.name), Shop.id)
 
 
+def _select_shops(shape: FilterShape) -> RowSelect:
+    statement = select_fields(Shop, ShopResponse).add_columns(Shop.created_at)
+    return statement.where(shape.build_condition(Shop))
+
+
+@cache
+def _select_shops_by_name(shape: FilterShape) -> RowSelect:
+    return _select_shops(shape).order_by(*SHOP_NAME_ORDER)
+
+
+SHOP_LIST = PagedList(_select_shops, "created_at", "id")
+
+
 async def list_shops(session: AsyncSession, caller: Caller, query: PageQuery) -> ShopPage:
-    rows = await session.scalars(SHOP_KEYSET.select_page(select_visible(caller, Shop), query))
-    shops, next_cursor = SHOP_KEYSET.split_page(rows.all(), query)
+    shops, next_cursor = await SHOP_LIST.fetch_page(session, *bind_filters(caller), query)
     return ShopPage(items=shops, next_cursor=next_cursor)
 
 
-async def list_shops_by_name(session: AsyncSession, caller: Caller) -> Sequence[Shop]:
-    return (await session.scalars(select_visible(caller, Shop).order_by(*SHOP_NAME_ORDER))).all()
+async def list_shops_by_name(session: AsyncSession, caller: Caller) -> list[ShopResponse]:
+    shape, parameters = bind_filters(caller)
+    rows = await fetch_rows(session, _select_shops_by_name(shape), parameters)
+    return [ShopResponse.model_validate(row) for row in rows]
 
 
 async def create_shop(session: AsyncSession, caller: Caller, request: ShopCreate) -> ShopResponse:

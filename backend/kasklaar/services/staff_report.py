@@ -1,27 +1,27 @@
 """Hours and differences per member."""
 
 from decimal import Decimal
+from functools import cache
 
-from sqlalchemy import Date, cast, extract, func, literal_column, select
+from sqlalchemy import Date, DateTime, bindparam, cast, extract, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import Period
 from kasklaar.domain.periods import ONE_DAY, get_current_date, get_day_start, get_period_range
 from kasklaar.models import Member, Shift, Shop
 from kasklaar.schemas.report import (
-    DailyDifference,
     DateRangeQuery,
     HoursResponse,
     MemberTotals,
-    PeriodHours,
-    ShiftTotals,
     StaffReportResponse,
 )
 from kasklaar.services.date_ranges import validate_date_range
+from kasklaar.services.filters import FilterShape, bind_range_query
+from kasklaar.services.rows import Row, RowSelect, fetch_rows
 from kasklaar.services.scope import Caller, check_visible_if_given
 from kasklaar.services.totals import (
     SHIFT_TOTAL_COLUMNS,
-    build_closed_shift_filters,
+    build_closed_shift_condition,
     sum_or_zero,
     sum_shift_totals,
 )
@@ -36,53 +36,13 @@ async def get_staff_report(
 ) -> StaffReportResponse:
     date_range = validate_date_range(query.start_date, query.end_date)
     await check_visible_if_given(session, caller, Shop, query.shop_id)
-    days = (
-        select(
-            Shift.member_id,
-            Shift.work_date,
-            (func.count(Shift.counted_at) > 0).label("has_count"),
-            *SHIFT_TOTAL_COLUMNS,
-        )
-        .where(*build_closed_shift_filters(caller, date_range, query.shop_id))
-        .group_by(Shift.member_id, Shift.work_date)
-        .subquery()
-    )
-    is_sunday = extract("isodow", days.c.work_date) == ISO_SUNDAY
-    member_name = select(Member.display_name).where(Member.id == days.c.member_id).scalar_subquery()
-    result = await session.execute(
-        select(
-            days.c.member_id,
-            member_name.label("member_name"),
-            *sum_shift_totals(days),
-            func.coalesce(func.sum(days.c.hours).filter(is_sunday), 0).label("sunday_hours"),
-            sum_or_zero(func.greatest(days.c.hours - STANDARD_DAILY_HOURS, 0)).label("overtime"),
-            *(
-                func.array_agg(column)
-                .aggregate_order_by(days.c.work_date)
-                .filter(days.c.has_count)
-                .label(label)
-                for label, column in [
-                    ("dates", days.c.work_date),
-                    ("differences", days.c.adjusted_difference_srd),
-                ]
-            ),
-        ).group_by(func.rollup(days.c.member_id))
-    )
+    shape, parameters = bind_range_query(caller, query)
+    rows = await fetch_rows(session, _select_member_totals(shape), parameters)
     # The rollup's row for all members has member_id None.
-    row_by_member_id = {row.member_id: row for row in result}
-    totals = ShiftTotals.model_validate(row_by_member_id.pop(None))
+    row_by_member_id = {row["member_id"]: row for row in rows}
+    totals = row_by_member_id.pop(None)
     members = [
-        MemberTotals(
-            member_id=row.member_id,
-            member_name=row.member_name,
-            totals=ShiftTotals.model_validate(row),
-            sunday_hours=row.sunday_hours,
-            overtime_hours=row.overtime,
-            daily_differences=[
-                DailyDifference(date=day, adjusted_difference_srd=difference)
-                for day, difference in zip(row.dates or [], row.differences or [], strict=True)
-            ],
-        )
+        MemberTotals(**row, totals=row, daily_differences=_list_daily_differences(row))
         for row in row_by_member_id.values()
     ]
     return StaffReportResponse(
@@ -93,6 +53,47 @@ async def get_staff_report(
     )
 
 
+def _list_daily_differences(row: Row) -> list[Row]:
+    return [
+        {"date": day, "adjusted_difference_srd": difference}
+        for day, difference in zip(row["dates"] or [], row["differences"] or [], strict=True)
+    ]
+
+
+@cache
+def _select_member_totals(shape: FilterShape) -> RowSelect:
+    days = (
+        select(
+            Shift.member_id,
+            Shift.work_date,
+            (func.count(Shift.counted_at) > 0).label("has_count"),
+            *SHIFT_TOTAL_COLUMNS,
+        )
+        .where(build_closed_shift_condition(shape))
+        .group_by(Shift.member_id, Shift.work_date)
+        .subquery()
+    )
+    is_sunday = extract("isodow", days.c.work_date) == ISO_SUNDAY
+    member_name = select(Member.display_name).where(Member.id == days.c.member_id).scalar_subquery()
+    return select(
+        days.c.member_id,
+        member_name.label("member_name"),
+        *sum_shift_totals(days),
+        func.coalesce(func.sum(days.c.hours).filter(is_sunday), 0).label("sunday_hours"),
+        sum_or_zero(func.greatest(days.c.hours - STANDARD_DAILY_HOURS, 0)).label("overtime_hours"),
+        *(
+            func.array_agg(column)
+            .aggregate_order_by(days.c.work_date)
+            .filter(days.c.has_count)
+            .label(label)
+            for label, column in [
+                ("dates", days.c.work_date),
+                ("differences", days.c.adjusted_difference_srd),
+            ]
+        ),
+    ).group_by(func.rollup(days.c.member_id))
+
+
 async def get_own_hours(session: AsyncSession, caller: Caller) -> HoursResponse:
     return HoursResponse(
         weeks=await _list_own_hours(session, caller, Period.WEEK),
@@ -100,23 +101,28 @@ async def get_own_hours(session: AsyncSession, caller: Caller) -> HoursResponse:
     )
 
 
-async def _list_own_hours(
-    session: AsyncSession, caller: Caller, period: Period
-) -> list[PeriodHours]:
+async def _list_own_hours(session: AsyncSession, caller: Caller, period: Period) -> list[Row]:
     first_period = get_period_range(period, get_current_date() - OWN_HOURS_HISTORY)
-    start_date = cast(func.date_trunc(literal_column(f"'{period}'"), Shift.work_date), Date)
-    rows = await session.execute(
+    start_time = get_day_start(first_period.start_date)
+    parameters = {"member_id": caller.member_id, "start_time": start_time}
+    return await fetch_rows(session, _select_own_hours(period), parameters)
+
+
+@cache
+def _select_own_hours(period: Period) -> RowSelect:
+    work_date = cast(Shift.work_date, DateTime)
+    start_date = cast(func.date_trunc(literal_column(f"'{period}'"), work_date), Date)
+    return (
         select(
             start_date.label("start_date"),
             func.count().label("shift_count"),
             func.sum(Shift.adjusted_hours).label("hours"),
         )
         .where(
-            Shift.member_id == caller.member_id,
+            Shift.member_id == bindparam("member_id"),
             Shift.clock_out_at.is_not(None),
-            Shift.clock_in_at >= get_day_start(first_period.start_date),
+            Shift.clock_in_at >= bindparam("start_time"),
         )
         .group_by(start_date)
         .order_by(start_date.desc())
     )
-    return [PeriodHours.model_validate(row) for row in rows]

@@ -2,12 +2,10 @@
 
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     Label,
-    Select,
     Subquery,
     func,
     literal_column,
@@ -16,10 +14,9 @@ from sqlalchemy import (
     union_all,
 )
 
-from kasklaar.domain.periods import DateRange
 from kasklaar.models import Expense, Shift
-from kasklaar.services.date_ranges import build_expense_date_filters, build_shift_date_filters
-from kasklaar.services.scope import Caller, build_scope_filter
+from kasklaar.services.filters import FilterShape
+from kasklaar.services.rows import RowSelect
 
 SQL_ZERO: ColumnElement[Decimal] = literal_column("0")
 
@@ -40,18 +37,11 @@ SHIFT_TOTAL_COLUMNS: list[Label[Any]] = [
 ]
 
 
-def build_closed_shift_filters(
-    caller: Caller, date_range: DateRange, shop_id: UUID | None = None
-) -> list[ColumnElement[bool]]:
-    return [
-        build_scope_filter(caller, Shift),
-        Shift.clock_out_at.is_not(None),
-        *build_shift_date_filters(date_range.start_date, date_range.end_date),
-        *([] if shop_id is None else [Shift.shop_id == shop_id]),
-    ]
+def build_closed_shift_condition(shape: FilterShape) -> ColumnElement[bool]:
+    return shape.build_condition(Shift) & Shift.clock_out_at.is_not(None)
 
 
-def select_figures(caller: Caller, date_range: DateRange, shop_id: UUID | None = None) -> Subquery:
+def select_figures(shape: FilterShape) -> Subquery:
     """One row per day and shop for shifts, and one per day, shop and category for expenses."""
     expense_figures = (
         select(
@@ -61,17 +51,12 @@ def select_figures(caller: Caller, date_range: DateRange, shop_id: UUID | None =
             func.sum(Expense.amount_srd).label("expenses_srd"),
             *(SQL_ZERO.label(column.name) for column in SHIFT_TOTAL_COLUMNS),
         )
-        .where(
-            build_scope_filter(caller, Expense),
-            ~Expense.voided,
-            *build_expense_date_filters(date_range.start_date, date_range.end_date),
-            *([] if shop_id is None else [Expense.shop_id == shop_id]),
-        )
+        .where(shape.build_condition(Expense), ~Expense.voided)
         .group_by(Expense.date, Expense.shop_id, Expense.category)
     )
     shift_figures = (
         select(Shift.work_date, Shift.shop_id, null(), SQL_ZERO, *SHIFT_TOTAL_COLUMNS)
-        .where(*build_closed_shift_filters(caller, date_range, shop_id))
+        .where(build_closed_shift_condition(shape))
         .group_by(Shift.work_date, Shift.shop_id)
     )
     return union_all(expense_figures, shift_figures).subquery("figures")
@@ -84,7 +69,7 @@ def sum_shift_totals(figures: Subquery) -> list[Label[Decimal]]:
     ]
 
 
-def select_totals(figures: Subquery) -> Select[*tuple[Any, ...]]:
+def select_totals(figures: Subquery) -> RowSelect:
     """Select the columns of `Totals`, summed over the rows of `select_figures`."""
     net_result = figures.c.commission_srd - figures.c.labor_cost_srd - figures.c.expenses_srd
     return select(

@@ -257,6 +257,7 @@ def upgrade() -> None:
         "expenses",
         ["business_id", "date", "created_at", "id"],
         unique=False,
+        postgresql_include=["shop_id", "category", "amount_srd", "voided"],
     )
     op.create_index(
         op.f("ix_expenses_receipt_photo_id"), "expenses", ["receipt_photo_id"], unique=False
@@ -266,6 +267,7 @@ def upgrade() -> None:
         "expenses",
         ["shop_id", "date", "created_at", "id"],
         unique=False,
+        postgresql_include=["business_id", "category", "amount_srd", "voided"],
     )
     op.create_table(
         "shifts",
@@ -736,11 +738,10 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        "ix_correction_requests_open",
+        op.f("ix_correction_requests_business_id_status_created_at_id"),
         "correction_requests",
-        ["business_id"],
+        ["business_id", "status", "created_at", "id"],
         unique=False,
-        postgresql_where=sa.text("decided_at IS NULL"),
     )
     op.create_index(
         op.f("ix_correction_requests_shift_id"), "correction_requests", ["shift_id"], unique=False
