@@ -26,7 +26,7 @@ scene('audit log', async ({ openApp, capture, t }) => {
   await openAuditLog(page, t);
   await capture(page, 'audit-log-loading');
   await restore();
-  await expect(page.getByText('Anand Ramdin').first()).toBeVisible();
+  await expect(page.getByText(t('audit.events.memberInvited')).first()).toBeVisible();
   await capture(page, 'audit-log');
 
   await filterByKind(page, t, t('audit.entities.member'));
