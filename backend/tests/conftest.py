@@ -6,11 +6,12 @@ import httpx
 import pytest
 import time_machine
 
+from dev.server.databases import create_temporary_database, migrate_database
+from dev.server.mailers import InMemoryMailer
 from kasklaar.adapters.disk_media_store import DiskMediaStore
 from kasklaar.app import create_app
 from tests.support.api_user import ApiUser
-from tests.support.databases import create_temporary_database, execute_sql, migrate_database
-from tests.support.fakes import InMemoryMailer
+from tests.support.databases import execute_sql
 from tests.support.smtp_inbox import SmtpInbox
 from tests.support.times import CURRENT_TIME
 

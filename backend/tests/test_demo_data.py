@@ -3,10 +3,11 @@
 import pytest
 
 from dev.server.app import generate_code
+from dev.server.databases import create_temporary_database, migrate_database
 from dev.server.demo.business import DEMO_CODE, MAIN_EMPLOYEE, OWNER
 from dev.server.demo.seed import seed_if_empty
 from kasklaar.adapters.disk_media_store import DiskMediaStore
-from tests.support.databases import create_temporary_database, execute_sql, migrate_database
+from tests.support.databases import execute_sql
 
 # The module-scoped fixture takes about 20 seconds, so one worker runs all of these tests.
 pytestmark = pytest.mark.xdist_group("demo_data")

@@ -1,7 +1,9 @@
 """Development entry: `uvicorn --factory dev.server.app:create_development_app`."""
 
+import logging
 from pathlib import Path
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -37,7 +39,13 @@ def create_local_app(database_url: str, mailer: Mailer) -> FastAPI:
     )
 
 
+def hide_info_logs() -> None:
+    """Keep request and job records from scrolling the QR code and the mails out of view."""
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+
+
 def create_development_app() -> FastAPI:
+    hide_info_logs()
     app = create_local_app(load_database_url(), ConsoleMailer())
     app.add_middleware(
         CORSMiddleware,

@@ -7,6 +7,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from pathlib import Path
 from urllib.parse import unquote, urlsplit
+from uuid import uuid4
 
 import asyncpg
 
@@ -38,6 +39,21 @@ async def drop_database(database_url: str) -> None:
     name = _quote_identifier(get_database_name(database_url))
     async with _connect_to_server(database_url) as connection:
         await connection.execute(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+
+
+@asynccontextmanager
+async def create_temporary_database() -> AsyncIterator[str]:
+    """Yield the URL of an empty database on the server that DATABASE_URL names."""
+    database_url = replace_database_name(load_database_url(), f"kasklaar_test_{uuid4().hex[:12]}")
+    await create_database_if_absent(database_url)
+    try:
+        yield database_url
+    finally:
+        await drop_database(database_url)
+
+
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    run_alembic(database_url, "upgrade", revision)
 
 
 def run_alembic(database_url: str, *arguments: str) -> None:

@@ -28,7 +28,7 @@ def create_test_router(mailer: InMemoryMailer) -> APIRouter:
 
     @router.get("/mails")
     async def list_mails(recipient: str) -> list[Mail]:
-        return mailer.mails_by_recipient[recipient]
+        return mailer.list_mails(recipient)
 
     @router.post("/tokens")
     async def create_token(session: Transaction, request: CodeRequest) -> TokenResponse:

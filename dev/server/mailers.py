@@ -1,4 +1,4 @@
-from collections import defaultdict
+import re
 
 from kasklaar.adapters.mailer import Mail
 
@@ -10,7 +10,14 @@ class ConsoleMailer:
 
 class InMemoryMailer:
     def __init__(self) -> None:
-        self.mails_by_recipient: defaultdict[str, list[Mail]] = defaultdict(list)
+        self.mails: list[Mail] = []
 
     async def send_mail(self, mail: Mail) -> None:
-        self.mails_by_recipient[mail.recipient].append(mail)
+        self.mails.append(mail)
+
+    def list_mails(self, recipient: str) -> list[Mail]:
+        return [mail for mail in self.mails if mail.recipient == recipient]
+
+    def get_latest_code(self, recipient: str) -> str:
+        codes: list[str] = re.findall(r"\b\d{6}\b", self.list_mails(recipient)[-1].text)
+        return codes[0]

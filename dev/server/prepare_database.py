@@ -3,14 +3,14 @@
 import asyncio
 
 from dev.server.app import get_media_directory
-from dev.server.databases import create_database_if_absent, load_database_url, run_alembic
+from dev.server.databases import create_database_if_absent, load_database_url, migrate_database
 from dev.server.demo.seed import seed_if_empty
 from kasklaar.adapters.disk_media_store import DiskMediaStore
 
 
 def prepare_database(database_url: str, *, with_demo_data: bool) -> None:
     asyncio.run(create_database_if_absent(database_url))
-    run_alembic(database_url, "upgrade", "head")
+    migrate_database(database_url)
     if with_demo_data:
         asyncio.run(seed_if_empty(database_url, DiskMediaStore(get_media_directory(database_url))))
 

@@ -15,6 +15,7 @@ import httpx
 import pytest
 from PIL import Image
 
+from dev.server.databases import migrate_database
 from tests.deployment.services import PostgresCluster
 from tests.deployment.simulated_phones import (
     AcknowledgedClose,
@@ -24,7 +25,7 @@ from tests.deployment.simulated_phones import (
     get_photo_size,
 )
 from tests.support.api_user import ApiUser
-from tests.support.databases import execute_sql, migrate_database
+from tests.support.databases import execute_sql
 from tests.support.processes import wait_until
 from tests.support.production_server import ProductionServer
 

@@ -4,10 +4,11 @@ from collections import Counter
 
 import pytest
 
+from dev.server.databases import create_temporary_database, migrate_database
 from kasklaar.services.sign_in import MAX_FAILURE_COUNT
 from tests.deployment.services import BUCKET_NAME, Caddy, SeaweedFs
 from tests.support.api_user import ApiUser, create_client_id, create_email, read_error
-from tests.support.databases import create_temporary_database, execute_sql, migrate_database
+from tests.support.databases import execute_sql
 from tests.support.live_events import receive_event, subscribe_to_events
 from tests.support.processes import wait_until
 from tests.support.production_server import ProductionServer

@@ -6,9 +6,10 @@ import subprocess
 import asyncpg
 import pytest
 
+from dev.server.databases import create_temporary_database
 from kasklaar.domain.periods import get_current_date
 from tests.support.api_user import ApiUser
-from tests.support.databases import create_temporary_database, execute_sql
+from tests.support.databases import execute_sql
 from tests.support.production_server import ProductionServer
 from tests.support.sample_records import create_sample_records
 

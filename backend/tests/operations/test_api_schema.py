@@ -10,9 +10,9 @@ from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis.errors import Unsatisfiable
 from schemathesis import GenerationMode, checks
 
+from dev.server.databases import BACKEND_DIRECTORY
 from kasklaar.domain.periods import get_current_date
 from tests.support.api_user import ApiUser, create_jpeg, get_time_ago
-from tests.support.databases import BACKEND_DIRECTORY
 from tests.support.sample_records import create_sample_records
 
 SEED = 2027

@@ -5,8 +5,9 @@ from urllib.parse import quote
 
 import pytest
 
+from dev.server.databases import BACKEND_DIRECTORY
 from tests.support.api_user import ApiUser, create_email
-from tests.support.databases import BACKEND_DIRECTORY, execute_sql
+from tests.support.databases import execute_sql
 from tests.support.live_events import subscribe_to_events
 from tests.support.processes import wait_until
 

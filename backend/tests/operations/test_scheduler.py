@@ -1,8 +1,9 @@
 import pytest
 
+from dev.server.databases import create_temporary_database
 from kasklaar.database import Database
 from kasklaar.scheduler import Scheduler
-from tests.support.databases import create_temporary_database, execute_sql
+from tests.support.databases import execute_sql
 
 TERMINATE_LOCK_HOLDER_SQL = """
     SELECT pg_terminate_backend(pid, 10000) FROM pg_locks JOIN pg_database d ON d.oid = database

@@ -2,7 +2,7 @@
 
 import json
 
-from tests.support.databases import BACKEND_DIRECTORY
+from dev.server.databases import BACKEND_DIRECTORY
 
 
 def load_fixture(file_name):

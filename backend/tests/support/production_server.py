@@ -6,7 +6,7 @@ import sys
 
 import httpx
 
-from tests.support.databases import BACKEND_DIRECTORY
+from dev.server.databases import BACKEND_DIRECTORY
 from tests.support.processes import ServiceProcess, find_free_port
 
 DEPLOY_DIRECTORY = BACKEND_DIRECTORY.parent / "deploy"

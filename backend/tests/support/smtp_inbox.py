@@ -4,8 +4,8 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
+from dev.server.mailers import InMemoryMailer
 from kasklaar.adapters.mailer import Mail
-from tests.support.fakes import InMemoryMailer
 from tests.support.processes import find_free_port
 
 
