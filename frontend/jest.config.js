@@ -1,6 +1,9 @@
 /** ES module packages that Babel must transform, in addition to React Native and Expo. */
 const ES_MODULE_PACKAGES = ['d3-', 'internmap', '@shopify/flash-list'];
 
+// Twelve hours from Suriname, so that a use of the phone's time zone fails a test.
+process.env.TZ = 'Asia/Tokyo';
+
 function createProject(platform) {
   // Watch plugins are a global option, and Jest warns about them inside a project.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -20,4 +23,11 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 30_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: 2,
+  // A worker's heap grows with each test file, so a worker is replaced at this size.
+  workerIdleMemoryLimit: '1GB',
+  testTimeout: 120_000,
+};

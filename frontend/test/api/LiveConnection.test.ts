@@ -19,8 +19,6 @@ beforeEach(() => {
   socket.acceptConnection();
 });
 
-afterEach(() => jest.useRealTimers());
-
 it('sends the token as the first message and not in the URL', () => {
   expect(socket.url).toBe('wss://api.example.com/events');
   expect(socket.sentMessages).toEqual(['{"token":"secret-token"}']);

@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ErrorBoundary, Text } from '../../src/components';
 import { en } from '../../src/locales/en';
-import { renderWithProviders } from '../support';
+import { pressButton, renderWithProviders } from '../support';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -20,7 +20,7 @@ describe('ErrorBoundary', () => {
     );
 
     Content.mockImplementation(() => <Text>Content</Text>);
-    await userEvent.press(screen.getByRole('button', { name: en.common.crash.restart }));
+    await pressButton(en.common.crash.restart);
 
     expect(screen.getByText('Content')).toBeOnTheScreen();
   });

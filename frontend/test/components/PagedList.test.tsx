@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import type { ComponentProps } from 'react';
 
 import { ListRow, PagedList, Text } from '../../src/components';
 import { en } from '../../src/locales/en';
-import { renderWithProviders } from '../support';
+import { pressButton, renderWithProviders } from '../support';
 
 type Query = ComponentProps<typeof PagedList>['query'];
 
@@ -41,7 +41,7 @@ describe('PagedList', () => {
 
   it('refetches from the error state', async () => {
     const { refetch } = await renderList(undefined, { error: new Error('failed') });
-    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
     expect(refetch).toHaveBeenCalledTimes(1);
   });
 

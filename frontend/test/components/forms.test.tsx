@@ -13,7 +13,7 @@ import {
   useSubmit,
 } from '../../src/components';
 import { en } from '../../src/locales/en';
-import { renderScreen } from '../support';
+import { confirmPicker, pressButton, renderScreen } from '../support';
 
 const formSchema = z.object({
   amount: createAmountSchema({ signed: true, nonZero: true }),
@@ -45,10 +45,6 @@ async function renderForm() {
 
 async function enterAmount(text: string): Promise<void> {
   await act(async () => fireEvent.changeText(screen.getByLabelText('Amount'), text));
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('AmountField', () => {
@@ -83,7 +79,7 @@ describe('DateField', () => {
     const { save } = await renderForm();
     await enterAmount('1');
     await pressButton(/^Date:/);
-    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2027-01-06T01:00:00Z'));
+    await confirmPicker(new Date('2027-01-06T01:00:00Z'));
     await pressButton('Save');
     expect(save).toHaveBeenCalledWith(expect.objectContaining({ date: '2027-01-05' }));
   });

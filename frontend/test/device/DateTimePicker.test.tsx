@@ -43,8 +43,6 @@ beforeEach(() => {
   render(createPicker());
 });
 
-afterEach(() => jest.useRealTimers());
-
 it("shows Suriname time, whatever the phone's time zone", () => {
   expect(getNativeProps().timeZoneName).toBe('America/Paramaribo');
 });

@@ -60,8 +60,6 @@ beforeEach(() => {
   setApiUrl('https://api.example.com');
 });
 
-afterEach(() => jest.useRealTimers());
-
 it('sends the photo as a file part that the native module streams from its URI', async () => {
   const { parts } = await startUpload();
   expect(parts).toMatchObject([

@@ -5,11 +5,7 @@ import {
   getCorrectionSubjects,
   sumManualCashAdjustments,
 } from '../../src/domain/adjustments';
-import {
-  buildAdjustment,
-  buildCorrectionRequest,
-  buildUncountedShift,
-} from '../support/reviewBuilders';
+import { buildAdjustment, buildCorrectionRequest, buildUncountedShift } from '../support';
 
 describe('calculateCorrection', () => {
   it.each([

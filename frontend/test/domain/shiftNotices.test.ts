@@ -1,6 +1,6 @@
 import { buildClosedShift, buildOpenShift, getTimeHoursAgo } from '../../../dev/fake-api';
 import { getLateReceiptTime, getShiftNotices } from '../../src/domain/shiftNotices';
-import { buildExplainedShift, buildUncountedShift } from '../support/reviewBuilders';
+import { buildExplainedShift, buildUncountedShift } from '../support';
 
 describe('getShiftNotices', () => {
   it.each([

@@ -1,6 +1,6 @@
 import { buildClosedShift, buildFlaggedShift, buildOpenShift } from '../../../dev/fake-api';
 import { getDifferenceColor, getShiftDisplayStatus } from '../../src/domain/shiftStatus';
-import { buildExplainedShift, buildUncountedShift } from '../support/reviewBuilders';
+import { buildExplainedShift, buildUncountedShift } from '../support';
 
 const reviewedShortage = buildFlaggedShift({ status: 'reviewed', has_discrepancy: false });
 

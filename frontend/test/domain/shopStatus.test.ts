@@ -1,7 +1,7 @@
 import { buildTotals, getTimeHoursAgo } from '../../../dev/fake-api';
 import { getToday } from '../../src/domain/periods';
 import { getShopStatus } from '../../src/domain/shopStatus';
-import { buildDashboardShop } from '../support/reviewBuilders';
+import { buildDashboardShop } from '../support';
 
 const context = { date: getToday(), toleranceCents: 2500, hasReviewItems: false };
 const cancellingTotals = buildTotals({ shortage_srd: '-100.00', overage_srd: '100.00' });

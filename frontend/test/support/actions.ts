@@ -1,18 +1,38 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+// Each action waits for its control, and then for the storage and validation work that it starts.
+
+async function pressByRole(
+  role: 'button' | 'radio' | 'switch',
+  name: string | RegExp,
+): Promise<void> {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
 }
 
-export async function selectOption(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('radio', { name }));
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
+}
+
+export function selectOption(name: string | RegExp): Promise<void> {
+  return pressByRole('radio', name);
+}
+
+export function toggleSwitch(name: string | RegExp): Promise<void> {
+  return pressByRole('switch', name);
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function confirmPicker(value: Date): Promise<void> {
+  const picker = await screen.findByTestId('date-time-picker');
+  await act(async () => fireEvent(picker, 'confirm', value));
 }
 
 export async function pickTime(label: string, timestamp: string): Promise<void> {
   await pressButton(new RegExp(`^${label}:`));
-  fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', new Date(timestamp));
+  await confirmPicker(new Date(timestamp));
 }

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
+import { resetClock } from './clock';
 import { resetFakeCamera } from './fakeCamera';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,7 +29,17 @@ jest.mock('expo-network', () => jest.requireActual('./fakeNetwork'));
 jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-configure({ asyncUtilTimeout: 5000 });
+// With a cold cache, the first render blocks while Babel transforms lazily required modules.
+configure({ asyncUtilTimeout: 20_000 });
 
+// React Native's own switch: an animation jumps to its end instead of running on timers.
+Object.assign(Platform.constants, { isDisableAnimations: true });
+
+// React Query notifies its observers from a timer, which would be outside act().
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The first call covers the module-level constants of a test file.
+resetClock();
+beforeEach(resetClock);
 beforeEach(() => AsyncStorage.clear());
 beforeEach(resetFakeCamera);

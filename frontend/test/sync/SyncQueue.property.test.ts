@@ -178,7 +178,6 @@ async function checkSchedule(steps: Step[], faults: (Fault | undefined)[]): Prom
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('stores every accepted operation exactly once or keeps it visibly failed', async () => {
   await fc.assert(

@@ -54,8 +54,6 @@ beforeEach(async () => {
   await startQueue();
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('enqueueing', () => {
   it('resolves without waiting for the server', async () => {
     api.respond('createExpense', () => new Promise(() => {}));

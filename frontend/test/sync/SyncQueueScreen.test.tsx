@@ -9,6 +9,7 @@ import type { NewOperation } from '../../src/services/sync/operations';
 import {
   buildOpenShift,
   FakeApiError,
+  pressButton,
   renderAppHook,
   renderScreen,
   type RenderedPhone,
@@ -25,10 +26,6 @@ async function enqueueRefusedExpense(phone: RenderedPhone): Promise<void> {
   await enqueue(phone, buildQueuedExpense());
 }
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('SyncQueueScreen', () => {
   it('shows the reason and the attempts of a refused operation', async () => {
     await enqueueRefusedExpense(await renderScreen(SyncQueueScreen));
@@ -38,18 +35,18 @@ describe('SyncQueueScreen', () => {
 
   it('sends a refused operation again on request', async () => {
     await enqueueRefusedExpense(await renderScreen(SyncQueueScreen));
-    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
     expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
   });
 
   it('discards only after a confirmation', async () => {
     const phone = await renderScreen(SyncQueueScreen);
     await enqueueRefusedExpense(phone);
-    pressButton('Discard');
+    await pressButton('Discard');
     await screen.findByText('Discard this for good?');
     expect(phone.getAccount().queue.contents.getValue().operations).toHaveLength(1);
 
-    pressButton('Discard');
+    await pressButton('Discard');
     expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
   });
 
@@ -57,7 +54,7 @@ describe('SyncQueueScreen', () => {
     const phone = await renderScreen(SyncQueueScreen);
     await phone.setOnline(false);
     await enqueue(phone, buildClose('shift-1', await phone.adapters.photoStore.savePhoto()));
-    pressButton('Share as text');
+    await pressButton('Share as text');
 
     expect(phone.adapters.shareSheet.shareText.mock.calls[0][0].split('\n')).toEqual(
       expect.arrayContaining([
@@ -84,7 +81,7 @@ describe('SyncQueueScreen', () => {
   it('shares the raw text of an unreadable entry', async () => {
     await AsyncStorage.setItem(getAccountKey('employee@example.com', 'queue:a'), '{"version":9}');
     const { adapters } = await renderScreen(SyncQueueScreen);
-    pressButton('Share as text');
+    await pressButton('Share as text');
     expect(adapters.shareSheet.shareText).toHaveBeenCalledWith('{"version":9}');
   });
 });

@@ -19,13 +19,12 @@ import {
   buildPage,
   FakeApiServer,
   getTimeHoursAgo,
+  HOUR_MS,
   renderAppHook,
   SHOP_ID,
   type RenderedPhone,
 } from '../support';
 import { buildBankDeposit, buildClockIn, buildClose, buildQueuedExpense } from './fixtures';
-
-const HOUR_MS = 3_600_000;
 
 async function enqueue(phone: RenderedPhone, operation: NewOperation): Promise<void> {
   const { queue } = phone.getAccount();

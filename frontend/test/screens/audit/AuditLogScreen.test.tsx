@@ -3,15 +3,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AuditLogScreen } from '../../../src/screens/admin/audit/AuditLogScreen';
 import type { AuditEntryResponse } from '../../../src/services/api';
 import {
+  buildAuditEntry,
   buildMe,
   buildMember,
   buildPage,
   FakeApiServer,
+  pressButton,
   renderScreen,
+  selectOption,
   SHOP_ID,
 } from '../../support';
-import { pressByRole } from '../../support/interactions';
-import { buildAuditEntry } from './builders';
 
 type Snapshot = AuditEntryResponse['after'];
 type EntryKind = `${AuditEntryResponse['entity']} ${AuditEntryResponse['action']}`;
@@ -111,10 +112,10 @@ describe('AuditLogScreen', () => {
 
   it('filters by person and kind', async () => {
     const { api } = await renderLog([]);
-    await pressByRole('button', 'Person: Everyone');
-    await pressByRole('radio', 'Carmen');
-    await pressByRole('button', 'Kind: All kinds');
-    await pressByRole('radio', 'Expenses');
+    await pressButton('Person: Everyone');
+    await selectOption('Carmen');
+    await pressButton('Kind: All kinds');
+    await selectOption('Expenses');
     await waitFor(() =>
       expect(api.getRequests('listAuditEntries').at(-1)?.query).toEqual({
         member_id: 'member-2',
@@ -131,7 +132,7 @@ describe('AuditLogScreen', () => {
 
   it('opens the expense of an entry', async () => {
     const { navigate } = await renderLog([buildAuditEntry()]);
-    await pressByRole('button', /Expense edited/);
+    await pressButton(/Expense edited/);
     expect(navigate).toHaveBeenCalledWith('ExpenseDetail', { expenseId: 'expense-1' });
   });
 });

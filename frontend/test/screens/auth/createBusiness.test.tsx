@@ -1,15 +1,15 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { en } from '../../../src/locales/en';
-import { buildBusiness, buildMe } from '../../support';
+import { buildBusiness, buildMe, fillField, pressButton } from '../../support';
 import { renderApp } from '../../support/renderApp';
 
 const newUser = buildMe('owner', { member: null, business: null, shops: [] });
 
 async function submitNames(businessName: string, shopName: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Business name'), businessName);
-  fireEvent.changeText(screen.getByLabelText('First shop'), shopName);
-  await userEvent.press(screen.getByRole('button', { name: 'Create business' }));
+  await fillField('Business name', businessName);
+  await fillField('First shop', shopName);
+  await pressButton('Create business');
 }
 
 describe('Create Business', () => {
@@ -35,7 +35,7 @@ describe('Create Business', () => {
 
   it('says so when there is no invite', async () => {
     await renderApp({ me: newUser });
-    await userEvent.press(await screen.findByRole('button', { name: 'Check' }));
+    await pressButton('Check');
     expect(await screen.findByText(en.auth.createBusiness.noInvite)).toBeOnTheScreen();
   });
 

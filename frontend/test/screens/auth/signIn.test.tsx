@@ -1,8 +1,15 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { en } from '../../../src/locales/en';
-import { buildMe, FakeApiError, FakeApiServer, VALID_CODE } from '../../support';
+import {
+  buildMe,
+  FakeApiError,
+  FakeApiServer,
+  fillField,
+  pressButton,
+  VALID_CODE,
+} from '../../support';
 import { renderApp } from '../../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -10,12 +17,12 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 const employee = buildMe('employee');
 
 async function requestCode(email = employee.email): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
 }
 
 async function enterCode(code: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
+  await fillField('Sign-in code', code);
 }
 
 async function openCodeScreen(me = employee): Promise<FakeApiServer> {
@@ -56,7 +63,7 @@ describe('requesting a code', () => {
 
   it('switches the language', async () => {
     await renderApp({ me: null });
-    await userEvent.press(await screen.findByRole('button', { name: 'Nederlands' }));
+    await pressButton('Nederlands');
     expect(await screen.findByRole('button', { name: 'Code versturen' })).toBeOnTheScreen();
   });
 });
@@ -75,7 +82,7 @@ describe('entering the code', () => {
   it('signs in with the code on the clipboard', async () => {
     jest.mocked(getStringAsync).mockResolvedValue(`Your code is ${VALID_CODE}.`);
     await openCodeScreen();
-    await userEvent.press(screen.getByRole('button', { name: 'Paste code' }));
+    await pressButton('Paste code');
     expect(await screen.findByRole('tab', { name: 'History' })).toBeOnTheScreen();
   });
 
@@ -96,7 +103,7 @@ describe('entering the code', () => {
     const api = await openCodeScreen();
     api.failNext('verifyCode', 'network_error');
     await enterCode(VALID_CODE);
-    await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
     expect(await screen.findByRole('tab', { name: 'History' })).toBeOnTheScreen();
   });
 
@@ -104,7 +111,7 @@ describe('entering the code', () => {
     await openCodeScreen();
     await enterCode('000000');
     await screen.findByText(en.errors.invalid_code);
-    await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+    await pressButton('Send a new code');
     await screen.findByText(en.auth.verify.resent);
     expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
   });
@@ -115,7 +122,7 @@ describe('entering the code', () => {
     await enterCode(VALID_CODE);
     await screen.findByText(en.auth.offlineTitle);
     api.setReachable(true);
-    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
     expect(await screen.findByRole('tab', { name: 'History' })).toBeOnTheScreen();
   });
 });

@@ -5,16 +5,17 @@ import type { CashBookEntry } from '../../../src/services/api';
 import { createCashMovementOperation } from '../../../src/services/sync/createOperation';
 import {
   buildCashMovement,
+  buildCountEntry,
   buildFlaggedShift,
   buildMe,
+  buildMovementEntry,
   buildPage,
   buildShop,
   FakeApiServer,
+  pressButton,
   renderScreen,
   SHOP_ID,
 } from '../../support';
-import { pressByRole } from '../../support/interactions';
-import { buildCountEntry, buildMovementEntry } from './builders';
 
 async function renderCashBook(entries: CashBookEntry[]) {
   const api = new FakeApiServer();
@@ -54,19 +55,19 @@ describe('CashBookScreen', () => {
   it('opens the shift of a count', async () => {
     const shift = buildFlaggedShift();
     const { navigate } = await renderCashBook([buildCountEntry(shift)]);
-    await pressByRole('button', /Till counted/);
+    await pressButton(/Till counted/);
     expect(navigate).toHaveBeenCalledWith('ShiftDetail', { shiftId: shift.id });
   });
 
   it('opens the sheet of a movement', async () => {
     await renderCashBook([buildMovementEntry(buildCashMovement())]);
-    await pressByRole('button', /Bank deposit/);
+    await pressButton(/Bank deposit/);
     expect(await screen.findByText('Recorded by')).toBeVisible();
   });
 
   it('offers starting cash when it is empty', async () => {
     const { navigate } = await renderCashBook([]);
-    await pressByRole('button', 'Add starting cash');
+    await pressButton('Add starting cash');
     expect(navigate).toHaveBeenCalledWith('CashMovementForm', {
       shopId: SHOP_ID,
       isStartingCash: true,

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { CashMovementFormScreen } from '../../../src/screens/cashMovement/CashMovementFormScreen';
 import type { Role } from '../../../src/services/api';
@@ -6,12 +6,15 @@ import {
   buildClosedShift,
   buildMe,
   buildOpenShift,
+  confirmPicker,
   FakeApiServer,
+  fillField,
   getTimeHoursAgo,
+  pressButton,
   renderScreen,
+  selectOption,
   SHOP_ID,
 } from '../../support';
-import { fillField, pressByRole } from '../../support/interactions';
 
 function renderForm(role: Role, api = new FakeApiServer(), isStartingCash = false) {
   return renderScreen(CashMovementFormScreen, {
@@ -22,7 +25,7 @@ function renderForm(role: Role, api = new FakeApiServer(), isStartingCash = fals
 }
 
 async function saveMovement(api: FakeApiServer) {
-  await pressByRole('button', 'Save');
+  await pressButton('Save');
   await waitFor(() => expect(api.getRequests('createCashMovement')).toHaveLength(1));
   return api.getRequests('createCashMovement')[0].body;
 }
@@ -30,7 +33,7 @@ async function saveMovement(api: FakeApiServer) {
 describe('CashMovementFormScreen', () => {
   it('records a bank deposit at the time of the tap', async () => {
     const { api } = await renderForm('owner');
-    await pressByRole('radio', /Bank deposit/);
+    await selectOption(/Bank deposit/);
     await fillField('Amount', '2 000,50');
     expect(await saveMovement(api)).toMatchObject({
       movement_type: 'bank_deposit',
@@ -42,7 +45,7 @@ describe('CashMovementFormScreen', () => {
   it('requires a type', async () => {
     const { hasGoneBack } = await renderForm('owner');
     await fillField('Amount', '100');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
     expect(await screen.findByText('Choose one.')).toBeVisible();
     expect(hasGoneBack()).toBe(false);
   });
@@ -61,9 +64,9 @@ describe('CashMovementFormScreen', () => {
     const countedAt = getTimeHoursAgo(0);
     api.shifts = [buildClosedShift({ counted_at: countedAt })];
     await renderForm('owner', api);
-    await pressByRole('radio', /Bank deposit/);
+    await selectOption(/Bank deposit/);
     await fillField('Amount', '2000');
-    await pressByRole('radio', /Before the count of today/);
+    await selectOption(/Before the count of today/);
     expect(await saveMovement(api)).toMatchObject({
       occurred_at: countedAt,
       is_time_entered: true,
@@ -73,10 +76,10 @@ describe('CashMovementFormScreen', () => {
   it('refuses a picked time in the future', async () => {
     const { hasGoneBack } = await renderForm('owner', undefined, true);
     await fillField('Amount', '500');
-    await pressByRole('radio', 'At another time');
-    await pressByRole('button', 'Day: Today');
-    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(getTimeHoursAgo(-48)));
-    await pressByRole('button', 'Save');
+    await selectOption('At another time');
+    await pressButton('Day: Today');
+    await confirmPicker(new Date(getTimeHoursAgo(-48)));
+    await pressButton('Save');
     expect(await screen.findByText('This time has not come yet.')).toBeVisible();
     expect(hasGoneBack()).toBe(false);
   });
@@ -92,9 +95,9 @@ describe('CashMovementFormScreen', () => {
     api.shifts = [buildOpenShift()];
     const phone = await renderForm('employee', api);
     await phone.setOnline(false);
-    await pressByRole('radio', /Cash out/);
+    await selectOption(/Cash out/);
     await fillField('Amount', '250');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
     await waitFor(() => expect(phone.hasGoneBack()).toBe(true));
 
     await phone.setOnline(true);

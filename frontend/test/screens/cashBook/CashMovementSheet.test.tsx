@@ -5,14 +5,16 @@ import type { CashBookEntry, CashMovementResponse, Role } from '../../../src/ser
 import {
   buildCashMovement,
   buildClosedShift,
+  buildCountEntry,
   buildMe,
+  buildMovementEntry,
   buildOpenShift,
   buildPage,
   FakeApiServer,
+  fillField,
+  pressButton,
   renderScreen,
 } from '../../support';
-import { fillField, pressByRole } from '../../support/interactions';
-import { buildCountEntry, buildMovementEntry } from './builders';
 
 type SheetOptions = { role?: Role; laterEntries?: CashBookEntry[]; api?: FakeApiServer };
 
@@ -39,7 +41,7 @@ async function renderSheet(
 describe('CashMovementSheet', () => {
   it('confirms an unconfirmed movement', async () => {
     const { api, onResolved } = await renderSheet({ needs_confirmation: true });
-    await pressByRole('button', 'Confirm');
+    await pressButton('Confirm');
     await waitFor(() => expect(onResolved).toHaveBeenCalledTimes(1));
     expect(api.getRequests('confirmCashMovement')).toHaveLength(1);
   });
@@ -47,16 +49,16 @@ describe('CashMovementSheet', () => {
   it('shows the cause when confirming fails', async () => {
     const { api, onResolved } = await renderSheet({ needs_confirmation: true });
     api.failNext('confirmCashMovement', 'network_error');
-    await pressByRole('button', 'Confirm');
+    await pressButton('Confirm');
     expect(await screen.findByText(/No connection to the server/)).toBeVisible();
     expect(onResolved).not.toHaveBeenCalled();
   });
 
   it('voids with a reason', async () => {
     const { api, onResolved } = await renderSheet({});
-    await pressByRole('button', 'Void');
+    await pressButton('Void');
     await fillField('Reason', 'Typed twice');
-    await pressByRole('button', 'Void');
+    await pressButton('Void');
     await waitFor(() => expect(onResolved).toHaveBeenCalledTimes(1));
     expect(api.getRequests('voidCashMovement')[0].body).toEqual({ reason: 'Typed twice' });
   });
@@ -96,7 +98,7 @@ describe('CashMovementSheet', () => {
   it('links the movement of an expense to that expense instead of voiding it', async () => {
     const { navigate } = await renderSheet({ movement_type: 'expense', expense_id: 'expense-1' });
     expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
-    await pressByRole('button', 'Open expense');
+    await pressButton('Open expense');
     expect(navigate).toHaveBeenCalledWith('ExpenseDetail', { expenseId: 'expense-1' });
   });
 

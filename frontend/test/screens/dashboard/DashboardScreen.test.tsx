@@ -5,10 +5,14 @@ import { DashboardScreen } from '../../../src/screens/admin/dashboard/DashboardS
 import type { DashboardResponse, MeResponse, ReviewItem } from '../../../src/services/api';
 import { lightColors } from '../../../src/theme/colors';
 import {
+  buildDashboard,
+  buildDashboardShop,
   buildMe,
   buildMember,
   buildOpenShift,
   buildPage,
+  buildReviewItem,
+  buildReviewQueue,
   buildShop,
   buildTotals,
   FakeApiError,
@@ -17,12 +21,6 @@ import {
   renderScreen,
   SHOP_ID,
 } from '../../support';
-import {
-  buildDashboard,
-  buildDashboardShop,
-  buildReviewItem,
-  buildReviewQueue,
-} from '../../support/reviewBuilders';
 
 const flaggedDashboard = buildDashboard({
   shops: [
@@ -90,8 +88,6 @@ describe('totals', () => {
 });
 
 describe('at midnight', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('loads the totals of the new day', async () => {
     jest.useFakeTimers({ now: new Date('2026-03-02T23:59:30-03:00') });
     const totals = buildTotals({ commission_srd: '900.00' });

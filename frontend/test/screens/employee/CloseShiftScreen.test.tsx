@@ -5,16 +5,16 @@ import {
   buildMe,
   buildOpeningFloat,
   buildOpenShift,
+  fillField,
   getTimeHoursAgo,
+  pressButton,
 } from '../../support';
 import {
   advanceToCount,
   advanceToPhoto,
   advanceToSummary,
   createApi,
-  pressButton,
   renderCloseShift,
-  typeText,
 } from './support';
 
 function createApiWithShift(hours = 8) {
@@ -78,10 +78,10 @@ describe('figures and count', () => {
     await renderCloseShift();
     await advanceToCount();
 
-    await typeText('Notes of SRD 500', '4');
+    await fillField('Notes of SRD 500', '4');
     await pressButton('One less of SRD 500');
     await pressButton('One more of SRD 20');
-    await typeText('Coins', '2,5');
+    await fillField('Coins', '2,5');
 
     expect(screen.getByText('SRD 1,522.50')).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('summary', () => {
   it('sends the figures and leads to History', async () => {
     const { api, adapters, navigate } = await renderCloseShift();
     await advanceToSummary();
-    await typeText('Note (optional)', ' Printer jammed ');
+    await fillField('Note (optional)', ' Printer jammed ');
 
     await pressButton('Submit');
 

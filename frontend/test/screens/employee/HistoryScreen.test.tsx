@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getPresetRange } from '../../../src/domain/periods';
 import { HistoryScreen } from '../../../src/screens/employee/HistoryScreen';
@@ -6,6 +6,7 @@ import type { ShiftResponse } from '../../../src/services/api';
 import { createCloseOperation } from '../../../src/services/sync/createOperation';
 import {
   buildClosedShift,
+  buildCorrectionRequest,
   buildFlaggedShift,
   buildMe,
   buildOpenShift,
@@ -13,16 +14,13 @@ import {
   FakeApiError,
   getTimeHoursAgo,
   MEMBER_ID,
+  MEMBER_ID,
+  pressButton,
   renderScreen,
+  selectOption,
   type RenderedPhone,
 } from '../../support';
-import {
-  buildCorrectionRequest,
-  createApi,
-  forceCloseShift,
-  getClosingShift,
-  pressButton,
-} from './support';
+import { createApi, forceCloseShift, getClosingShift } from './support';
 
 const THIS_MONTH = getPresetRange('thisMonth');
 const LAST_WEEK = getPresetRange('lastWeek');
@@ -98,6 +96,7 @@ it('shows why a correction request was rejected', async () => {
   const api = createApi([shift]);
   const request = buildCorrectionRequest({
     shift_id: shift.id,
+    member_id: MEMBER_ID,
     status: 'rejected',
     rejection_reason: 'The safe was empty',
   });
@@ -129,7 +128,7 @@ describe('hours', () => {
     const { navigate } = await renderScreen(HistoryScreen, { api: createApiWithHours() });
     await pressButton(/39\.75 hours/);
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Week' }));
+    await selectOption('Week');
     await pressButton('31.50 h');
 
     expect(navigate).toHaveBeenCalledWith('Exports', { range: LAST_WEEK, ownTimesheet: true });

@@ -1,29 +1,26 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getPresetRange } from '../../../src/domain/periods';
 import { ShiftScreen } from '../../../src/screens/employee/ShiftScreen';
 import {
   buildCashMovement,
+  buildCorrectionRequest,
   buildMe,
   buildOpenShift,
   buildPage,
   buildShop,
   FakeApiError,
   getTimeHoursAgo,
+  HOUR_MS,
+  MEMBER_ID,
+  pressButton,
   renderScreen,
+  selectOption,
   SHOP_ID,
   type RenderOptions,
 } from '../../support';
-import {
-  buildCorrectionRequest,
-  createApi,
-  emitAppState,
-  fillStorage,
-  freeStorage,
-  pressButton,
-} from './support';
+import { createApi, emitAppState, fillStorage, freeStorage } from './support';
 
-const HOUR_MS = 3_600_000;
 const TWO_SHOPS = [buildShop(), buildShop({ id: 'shop-noord', name: 'Noord' })];
 
 function renderShift(options: RenderOptions = {}) {
@@ -54,7 +51,7 @@ describe('without an open shift', () => {
     await renderShift({ me: buildMe('employee', { shops: TWO_SHOPS }) });
     expect(screen.getByRole('button', { name: 'Clock in' })).toBeDisabled();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Noord' }));
+    await selectOption('Noord');
 
     expect(screen.getByRole('button', { name: 'Clock in at Noord' })).toBeEnabled();
   });
@@ -64,7 +61,7 @@ describe('without an open shift', () => {
     await renderShift({ me: buildMe('owner', { shops, last_shop_id: 'A' }) });
 
     await pressButton('Choose another shop');
-    fireEvent.press(await screen.findByRole('radio', { name: 'D' }));
+    await selectOption('D');
 
     expect(await screen.findByRole('button', { name: 'Clock in at D' })).toBeOnTheScreen();
   });
@@ -118,10 +115,13 @@ describe('without an open shift', () => {
 
   it('shows only recent answers to correction requests', async () => {
     const api = createApi();
-    const requests = [
-      buildCorrectionRequest({ id: 'new', status: 'approved', decided_at: getTimeHoursAgo(1) }),
-      buildCorrectionRequest({ id: 'old', status: 'approved', decided_at: getTimeHoursAgo(200) }),
-    ];
+    const requests = [1, 200].map((hours) =>
+      buildCorrectionRequest({
+        member_id: MEMBER_ID,
+        status: 'approved',
+        decided_at: getTimeHoursAgo(hours),
+      }),
+    );
     api.respond('listCorrectionRequests', buildPage(requests));
 
     await renderShift({ api });

@@ -2,7 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { ShiftScreen } from '../../../src/screens/employee/ShiftScreen';
 import { CLOSE_DRAFTS } from '../../../src/services/sync/closeDrafts';
-import { buildClosedShift, buildOpenShift, renderScreen, type Phone } from '../../support';
+import {
+  buildClosedShift,
+  buildOpenShift,
+  fillField,
+  pressButton,
+  renderScreen,
+  type Phone,
+} from '../../support';
 import {
   advanceToCount,
   advanceToSummary,
@@ -11,9 +18,7 @@ import {
   forceCloseShift,
   freeStorage,
   getClosingShift,
-  pressButton,
   renderCloseShift,
-  typeText,
 } from './support';
 
 async function restartOnShiftScreen(phone: Phone) {
@@ -35,7 +40,7 @@ describe('after the app was killed', () => {
   it('restores the step and the last keystroke', async () => {
     const phone = await renderCloseShift();
     await advanceToCount();
-    await typeText('Notes of SRD 50', '12');
+    await fillField('Notes of SRD 50', '12');
 
     screen.unmount();
     await renderCloseShift({ phone });
@@ -92,7 +97,7 @@ describe('when storage is full', () => {
     await advanceToCount();
     fillStorage();
 
-    await typeText('Coins', '5');
+    await fillField('Coins', '5');
 
     expect(screen.getByText(/cannot save what you enter/)).toBeOnTheScreen();
   });

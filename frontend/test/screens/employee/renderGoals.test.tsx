@@ -3,16 +3,15 @@ import type { ReactNode } from 'react';
 
 import type { TextProps } from '../../../src/components';
 import { ShiftScreen } from '../../../src/screens/employee/ShiftScreen';
-import { buildOpenShift, getTimeHoursAgo, renderScreen } from '../../support';
-import { renderApp } from '../../support/renderApp';
 import {
-  advanceToCount,
-  advanceToSummary,
-  createApi,
+  buildOpenShift,
+  fillField,
+  getTimeHoursAgo,
   pressButton,
-  renderCloseShift,
-  typeText,
-} from './support';
+  renderScreen,
+} from '../../support';
+import { renderApp } from '../../support/renderApp';
+import { advanceToCount, advanceToSummary, createApi, renderCloseShift } from './support';
 
 const mockOnTextRender = jest.fn<void, [ReactNode]>();
 
@@ -35,14 +34,12 @@ async function collectRenderedTexts(action: () => Promise<unknown>): Promise<Rea
   return [...new Set(mockOnTextRender.mock.calls.map(([text]) => text))];
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('re-renders only the row and the total on a keystroke in the count', async () => {
   await renderCloseShift();
   await advanceToCount();
-  await typeText('Notes of SRD 500', '2');
+  await fillField('Notes of SRD 500', '2');
 
-  const texts = await collectRenderedTexts(() => typeText('Notes of SRD 200', '3'));
+  const texts = await collectRenderedTexts(() => fillField('Notes of SRD 200', '3'));
 
   expect(texts).toEqual([200, '600.00', 'Counted', 'SRD 1,600.00']);
 });

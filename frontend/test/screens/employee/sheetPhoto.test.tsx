@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { StorageError } from '../../../src/services/storage';
-import { fakeCamera } from '../../support';
-import {
-  advanceToPhoto,
-  advanceToSummary,
-  emitAppState,
-  pressButton,
-  renderCloseShift,
-} from './support';
+import { fakeCamera, pressButton } from '../../support';
+import { advanceToPhoto, advanceToSummary, emitAppState, renderCloseShift } from './support';
 
 async function renderPhotoStep() {
   const phone = await renderCloseShift();

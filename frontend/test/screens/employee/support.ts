@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { CloseShiftScreen } from '../../../src/screens/employee/CloseShiftScreen';
-import type { CorrectionRequestResponse, ShiftResponse } from '../../../src/services/api';
+import type { ShiftResponse } from '../../../src/services/api';
 import {
   buildOpenShift,
   FakeApiServer,
+  fillField,
   getTimeHoursAgo,
-  MEMBER_ID,
+  pressButton,
   renderScreen,
-  SHOP_ID,
   type RenderOptions,
 } from '../../support';
 
@@ -20,28 +20,6 @@ export function createApi(shifts: FakeApiServer['shifts'] = []): FakeApiServer {
   api.respond('getOwnHours', { weeks: [], months: [] });
   api.respond('listCorrectionRequests', { items: [], next_cursor: null });
   return api;
-}
-
-export function buildCorrectionRequest(
-  overrides: Partial<CorrectionRequestResponse>,
-): CorrectionRequestResponse {
-  return {
-    id: 'request-1',
-    client_id: 'request-client-1',
-    shift_id: 'shift-1',
-    shop_id: SHOP_ID,
-    member_id: MEMBER_ID,
-    adjustment_type: 'cash',
-    amount_srd: '100.00',
-    hours: null,
-    reason: 'Found in the safe',
-    status: 'open',
-    created_at: getTimeHoursAgo(2),
-    decided_at: null,
-    rejection_reason: null,
-    adjustment_id: null,
-    ...overrides,
-  };
 }
 
 export function getClosingShift(shift: ShiftResponse) {
@@ -58,28 +36,17 @@ export async function renderCloseShift(options: RenderOptions = {}) {
   return phone;
 }
 
-/** Waits for the button to be enabled, and for the draft and validation work that it starts. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
 export async function advanceToCount(balance = '2000'): Promise<void> {
   await pressButton('Next');
-  await typeText('Commission', '150');
-  await typeText('System balance', balance);
+  await fillField('Commission', '150');
+  await fillField('System balance', balance);
   await pressButton('Next');
 }
 
 /** With the default float of 500, 25 notes of SRD 100 leave no difference. */
 export async function advanceToPhoto(quantity = '25'): Promise<void> {
   await advanceToCount();
-  await typeText('Notes of SRD 100', quantity);
+  await fillField('Notes of SRD 100', quantity);
   await pressButton('Next');
 }
 

@@ -3,17 +3,19 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ExpenseDetailScreen } from '../../../src/screens/admin/expenses/ExpenseDetailScreen';
 import type { ExpenseDetailResponse } from '../../../src/services/api';
 import {
+  buildAuditEntry,
   buildCashMovement,
   buildClosedShift,
+  buildCountEntry,
   buildExpense,
   buildMe,
+  buildMovementEntry,
   buildPage,
   FakeApiServer,
+  fillField,
+  pressButton,
   renderScreen,
 } from '../../support';
-import { fillField, pressByRole } from '../../support/interactions';
-import { buildAuditEntry } from '../audit/builders';
-import { buildCountEntry, buildMovementEntry } from '../cashBook/builders';
 
 const EXPENSE_ID = 'expense-1';
 
@@ -37,9 +39,9 @@ async function renderDetail(
 describe('ExpenseDetailScreen', () => {
   it('voids with a reason', async () => {
     const { api } = await renderDetail();
-    await pressByRole('button', 'Void');
+    await pressButton('Void');
     await fillField('Reason', 'Booked twice');
-    await pressByRole('button', 'Void');
+    await pressButton('Void');
     await waitFor(() =>
       expect(api.getRequests('voidExpense')[0]?.body).toEqual({ reason: 'Booked twice' }),
     );
@@ -74,7 +76,7 @@ describe('ExpenseDetailScreen', () => {
 
   it('opens the receipt', async () => {
     const { navigate } = await renderDetail({ receipt_photo_id: 'photo-1' });
-    await pressByRole('button', /Receipt photo/);
+    await pressButton(/Receipt photo/);
     expect(navigate).toHaveBeenCalledWith('PhotoViewer', {
       title: 'Receipt photo',
       photoId: 'photo-1',
@@ -83,7 +85,7 @@ describe('ExpenseDetailScreen', () => {
 
   it('opens the form to repeat the expense', async () => {
     const { navigate } = await renderDetail();
-    await pressByRole('button', 'Repeat for this month');
+    await pressButton('Repeat for this month');
     expect(navigate).toHaveBeenCalledWith('ExpenseForm', { repeatExpenseId: EXPENSE_ID });
   });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addPeriods, combineDateAndTime, getToday } from '../../../src/domain/periods';
 import type { RootStackParamList } from '../../../src/navigation/types';
@@ -9,11 +9,15 @@ import {
   buildExpense,
   buildMe,
   buildShop,
+  confirmPicker,
   FakeApiServer,
+  fillField,
+  pressButton,
   renderScreen,
+  selectOption,
   SHOP_ID,
+  toggleSwitch,
 } from '../../support';
-import { fillField, pressByRole } from '../../support/interactions';
 
 const EARLIER_DATE = addPeriods('day', getToday(), -3);
 
@@ -31,16 +35,16 @@ function renderEditForm(overrides: Partial<ExpenseResponse> = {}) {
 
 async function fillRequiredFields() {
   await fillField('Amount', '300');
-  await pressByRole('radio', 'Supplies');
+  await selectOption('Supplies');
 }
 
 async function pickDate(date: string) {
-  await pressByRole('button', /^Date: /);
-  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', combineDateAndTime(date, '12:00'));
+  await pressButton(/^Date: /);
+  await confirmPicker(combineDateAndTime(date, '12:00'));
 }
 
 async function saveExpense(api: FakeApiServer, operationId: 'createExpense' | 'updateExpense') {
-  await pressByRole('button', 'Save expense');
+  await pressButton('Save expense');
   await waitFor(() => expect(api.getRequests(operationId)).toHaveLength(1));
   return api.getRequests(operationId)[0].body;
 }
@@ -64,14 +68,14 @@ describe('adding an expense', () => {
     const shops = [buildShop(), buildShop({ id: 'shop-noord', name: 'Noord' })];
     await renderScreen(ExpenseFormScreen, { me: buildMe('owner', { shops }) });
     await fillRequiredFields();
-    await pressByRole('button', 'Save expense');
+    await pressButton('Save expense');
     expect(await screen.findByText('Choose one.')).toBeVisible();
   });
 
   it("pays today's expense from the till at the time of the tap", async () => {
     const { api } = await renderForm();
     await fillRequiredFields();
-    await pressByRole('switch', /Paid from the till/);
+    await toggleSwitch(/Paid from the till/);
     expect(await saveExpense(api, 'createExpense')).toMatchObject({
       paid_from_till: true,
       is_time_entered: false,
@@ -81,9 +85,9 @@ describe('adding an expense', () => {
   it('requires a payment time for an earlier expense from the till', async () => {
     const { hasGoneBack } = await renderForm();
     await fillRequiredFields();
-    await pressByRole('switch', /Paid from the till/);
+    await toggleSwitch(/Paid from the till/);
     await pickDate(EARLIER_DATE);
-    await pressByRole('button', 'Save expense');
+    await pressButton('Save expense');
     expect(await screen.findByText('Choose when the cash left the till.')).toBeVisible();
     expect(hasGoneBack()).toBe(false);
   });
@@ -97,8 +101,8 @@ describe('adding an expense', () => {
     await renderForm(undefined, api);
     await fillRequiredFields();
     await pickDate(EARLIER_DATE);
-    await pressByRole('switch', /Paid from the till/);
-    await pressByRole('radio', /Before the count of .* 16:00/);
+    await toggleSwitch(/Paid from the till/);
+    await selectOption(/Before the count of .* 16:00/);
     expect(await saveExpense(api, 'createExpense')).toMatchObject({
       paid_at: shift.counted_at,
       is_time_entered: true,
@@ -109,14 +113,10 @@ describe('adding an expense', () => {
     const { api } = await renderForm();
     await fillRequiredFields();
     await pickDate(EARLIER_DATE);
-    await pressByRole('switch', /Paid from the till/);
-    await pressByRole('radio', 'At another time');
-    await pressByRole('button', /^Time: /);
-    fireEvent(
-      screen.getByTestId('date-time-picker'),
-      'confirm',
-      combineDateAndTime(getToday(), '09:30'),
-    );
+    await toggleSwitch(/Paid from the till/);
+    await selectOption('At another time');
+    await pressButton(/^Time: /);
+    await confirmPicker(combineDateAndTime(getToday(), '09:30'));
     expect(await saveExpense(api, 'createExpense')).toMatchObject({
       paid_at: combineDateAndTime(EARLIER_DATE, '09:30').toISOString(),
     });
@@ -148,8 +148,8 @@ describe('the draft', () => {
   it('is deleted by a discard', async () => {
     const phone = await renderForm();
     await fillRequiredFields();
-    await pressByRole('button', 'Close');
-    await pressByRole('button', 'Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
     await waitFor(() => expect(phone.hasGoneBack()).toBe(true));
     screen.unmount();
 
@@ -174,13 +174,13 @@ describe('editing an expense', () => {
   it('asks for the payment time again when the date changes', async () => {
     await renderEditForm(tillPayment);
     await pickDate(getToday());
-    await pressByRole('button', 'Save expense');
+    await pressButton('Save expense');
     expect(await screen.findByText('Choose when the cash left the till.')).toBeVisible();
   });
 
   it('removes the receipt', async () => {
     const { api } = await renderEditForm({ receipt_photo_id: 'photo-1' });
-    await pressByRole('button', 'Remove receipt photo');
+    await pressButton('Remove receipt photo');
     expect(await saveExpense(api, 'updateExpense')).toEqual({ receipt_photo_id: null });
   });
 
@@ -189,7 +189,7 @@ describe('editing an expense', () => {
     await fillField('Amount', '250');
     await phone.setOnline(false);
     expect(screen.getByText(/Saving a change needs internet/)).toBeVisible();
-    await pressByRole('button', 'Save expense');
+    await pressButton('Save expense');
     expect(await screen.findByText(/No connection to the server/)).toBeVisible();
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('250');
   });

@@ -10,11 +10,12 @@ import {
   buildShop,
   FakeApiError,
   FakeApiServer,
+  pressButton,
   renderScreen,
+  selectOption,
   SHOP_ID,
   type RenderedPhone,
 } from '../../support';
-import { pressByRole } from '../../support/interactions';
 
 function renderExpenses(expenses: ExpenseResponse[], params?: { shopId: string }) {
   const api = new FakeApiServer();
@@ -56,8 +57,8 @@ describe('ExpensesScreen', () => {
 
   it('drops the period for all dates', async () => {
     const { api } = await renderExpenses([]);
-    await pressByRole('button', 'Period: This month');
-    await pressByRole('radio', 'All dates');
+    await pressButton('Period: This month');
+    await selectOption('All dates');
     await waitFor(() => expect(api.getRequests('listExpenses').at(-1)?.query).toEqual({}));
   });
 
@@ -73,7 +74,7 @@ describe('ExpensesScreen', () => {
     const { navigate } = await renderExpenses([
       buildExpense({ id: 'expense-1', note: 'Paper rolls' }),
     ]);
-    await pressByRole('button', /Paper rolls/);
+    await pressButton(/Paper rolls/);
     expect(navigate).toHaveBeenCalledWith('ExpenseDetail', { expenseId: 'expense-1' });
   });
 

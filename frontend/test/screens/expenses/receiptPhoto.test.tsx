@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildExpense, buildMe, FakeApiServer, fakeCamera, type Phone } from '../../support';
-import { fillField, pressByRole } from '../../support/interactions';
+import {
+  buildExpense,
+  buildMe,
+  FakeApiServer,
+  fakeCamera,
+  fillField,
+  pressButton,
+  type Phone,
+} from '../../support';
 import { renderApp } from '../../support/renderApp';
 
 async function openExpenses(options: { api?: FakeApiServer; phone?: Phone } = {}): Promise<Phone> {
@@ -11,7 +18,7 @@ async function openExpenses(options: { api?: FakeApiServer; phone?: Phone } = {}
 }
 
 async function takePhoto(buttonName: string): Promise<void> {
-  await pressByRole('button', buttonName);
+  await pressButton(buttonName);
   fireEvent.press(await screen.findByRole('button', { name: 'Take photo', disabled: false }));
   await screen.findByRole('button', { name: 'Retake receipt photo' });
 }
@@ -19,20 +26,20 @@ async function takePhoto(buttonName: string): Promise<void> {
 describe('the receipt photo', () => {
   it('keeps the input when the app is killed while the camera is open', async () => {
     const phone = await openExpenses();
-    await pressByRole('button', 'Add expense');
+    await pressButton('Add expense');
     await fillField('Amount', '300');
-    await pressByRole('button', 'Add receipt photo');
+    await pressButton('Add receipt photo');
     await screen.findByRole('button', { name: 'Take photo' });
     screen.unmount();
 
     await openExpenses({ phone });
-    await pressByRole('button', 'Add expense');
+    await pressButton('Add expense');
     expect(await screen.findByDisplayValue('300')).toBeOnTheScreen();
   });
 
   it('deletes the previous file on a retake', async () => {
     const { adapters } = await openExpenses();
-    await pressByRole('button', 'Add expense');
+    await pressButton('Add expense');
     await takePhoto('Add receipt photo');
     const [firstFileName] = adapters.photoStore.fileNames;
     await takePhoto('Retake receipt photo');
@@ -42,10 +49,10 @@ describe('the receipt photo', () => {
 
   it('deletes the file on a discard', async () => {
     const { adapters } = await openExpenses();
-    await pressByRole('button', 'Add expense');
+    await pressButton('Add expense');
     await takePhoto('Add receipt photo');
-    await pressByRole('button', 'Close');
-    await pressByRole('button', 'Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
     await waitFor(() => expect([...adapters.photoStore.fileNames]).toEqual([]));
   });
 
@@ -55,10 +62,10 @@ describe('the receipt photo', () => {
     api.expenses = [expense];
     api.respond('updateExpense', expense);
     await openExpenses({ api });
-    await pressByRole('button', /Paper rolls/);
-    await pressByRole('button', 'Edit');
+    await pressButton(/Paper rolls/);
+    await pressButton('Edit');
     await takePhoto('Add receipt photo');
-    await pressByRole('button', 'Save expense');
+    await pressButton('Save expense');
     await waitFor(() =>
       expect(api.getRequests('updateExpense')[0]?.body).toEqual({
         receipt_photo_id: expect.any(String),
@@ -69,8 +76,8 @@ describe('the receipt photo', () => {
   it('explains a refused camera', async () => {
     fakeCamera.isGranted = false;
     await openExpenses();
-    await pressByRole('button', 'Add expense');
-    await pressByRole('button', 'Add receipt photo');
+    await pressButton('Add expense');
+    await pressButton('Add receipt photo');
     expect(await screen.findByText(/go back and save without one/)).toBeOnTheScreen();
   });
 });

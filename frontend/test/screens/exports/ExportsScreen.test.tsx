@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ExportsScreen } from '../../../src/screens/exports/ExportsScreen';
 import { DownloadError } from '../../../src/services/device/adapters';
-import { buildMe, renderScreen } from '../../support';
+import { buildMe, pressButton, renderScreen } from '../../support';
 
 const range = { startDate: '2025-03-01', endDate: '2025-03-31' };
 
@@ -12,10 +12,6 @@ async function renderExports(role: 'owner' | 'employee' = 'owner') {
     params: { range },
   });
   return { api, download: jest.mocked(adapters.shareSheet.downloadAndShareFile) };
-}
-
-async function pressButton(name: RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('downloads the workbook for the period in the language of the app', async () => {

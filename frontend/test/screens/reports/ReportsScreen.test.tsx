@@ -1,10 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { addPeriods, getPeriodRange, getToday } from '../../../src/domain/periods';
 import { ReportsScreen } from '../../../src/screens/admin/reports/ReportsScreen';
 import type { ReportResponse } from '../../../src/services/api';
-import { buildMe, buildTotals, FakeApiServer, renderScreen, SHOP_ID } from '../../support';
+import {
+  buildMe,
+  buildTotals,
+  FakeApiServer,
+  pressButton,
+  renderScreen,
+  selectOption,
+  SHOP_ID,
+} from '../../support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -42,8 +50,6 @@ async function renderReports(response = report, language: 'en' | 'nl' = 'en') {
   return phone;
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
 it('compares a finished period with the one before', async () => {
   await renderReports();
 
@@ -60,7 +66,7 @@ it('requests the previous month on Previous', async () => {
   const { api } = await renderReports();
   const { startDate } = getPeriodRange('month', addPeriods('month', getToday(), -1));
 
-  pressButton('Previous month');
+  await pressButton('Previous month');
 
   await waitFor(() =>
     expect(api.getRequests('getReport').at(-1)?.query).toEqual({
@@ -79,7 +85,7 @@ it('does not step past the current period', async () => {
 it('shows the value of a tapped bar', async () => {
   await renderReports();
 
-  pressButton('Sat 1 Mar: SRD 500.00');
+  await pressButton('Sat 1 Mar: SRD 500.00');
 
   expect(screen.getByText('SRD 500.00')).toBeOnTheScreen();
 });
@@ -87,8 +93,8 @@ it('shows the value of a tapped bar', async () => {
 it('draws the chosen measure', async () => {
   await renderReports();
 
-  pressButton('Show in the chart: Commission');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Hours' }));
+  await pressButton('Show in the chart: Commission');
+  await selectOption('Hours');
 
   expect(await screen.findByRole('button', { name: 'Sun 2 Mar: 9.50 h' })).toBeOnTheScreen();
 });
@@ -105,8 +111,8 @@ it('replaces loaded figures with the offline message when the connection drops',
 it('shares the report as text in Dutch', async () => {
   const { adapters } = await renderReports(report, 'nl');
 
-  pressButton('Rapport delen');
-  fireEvent.press(await screen.findByRole('button', { name: 'Delen' }));
+  await pressButton('Rapport delen');
+  await pressButton('Delen');
 
   await waitFor(() =>
     expect(adapters.shareSheet.shareText).toHaveBeenCalledWith(`*Demo Retail*
@@ -127,8 +133,8 @@ Kasverschil: SRD −90,00`),
 it('copies the report text', async () => {
   await renderReports();
 
-  pressButton('Share report');
-  fireEvent.press(await screen.findByRole('button', { name: 'Copy' }));
+  await pressButton('Share report');
+  await pressButton('Copy');
 
   await screen.findByText('Report copied');
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith(

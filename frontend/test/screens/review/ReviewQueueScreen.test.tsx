@@ -2,8 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ReviewQueueScreen } from '../../../src/screens/admin/review/ReviewQueueScreen';
 import type { ReviewItem, Role } from '../../../src/services/api';
-import { buildCashMovement, buildMe, FakeApiServer, MEMBER_ID, renderScreen } from '../../support';
-import { buildReviewItem, buildReviewQueue } from '../../support/reviewBuilders';
+import {
+  buildCashMovement,
+  buildMe,
+  buildReviewItem,
+  buildReviewQueue,
+  FakeApiServer,
+  MEMBER_ID,
+  pressButton,
+  renderScreen,
+} from '../../support';
 
 const movementFields: Partial<ReviewItem> = {
   entity_id: 'movement-1',
@@ -59,7 +67,7 @@ it('shows all clear after the last movement is confirmed', async () => {
   api.respond('confirmCashMovement', buildCashMovement());
   api.respond('getReviewQueue', buildReviewQueue([]));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Confirm' }));
+  await pressButton('Confirm');
 
   expect(await screen.findByText('Nothing needs a look')).toBeOnTheScreen();
 });

@@ -2,14 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ReviewItem } from '../../../src/services/api';
 import { lightColors } from '../../../src/theme/colors';
-import { buildFlaggedShift, buildMe, FakeApiServer, MEMBER_ID } from '../../support';
-import { renderApp } from '../../support/renderApp';
 import {
   buildDashboard,
+  buildFlaggedShift,
+  buildMe,
   buildReviewItem,
   buildReviewQueue,
   COLLEAGUE,
-} from '../../support/reviewBuilders';
+  FakeApiServer,
+  MEMBER_ID,
+  pressButton,
+} from '../../support';
+import { renderApp } from '../../support/renderApp';
 
 function createApi(items: ReviewItem[]): FakeApiServer {
   const api = new FakeApiServer();
@@ -42,8 +46,8 @@ it('skips a manager’s own shift when opening the next item', async () => {
 
   fireEvent.press(await screen.findByText('3 shifts need a look'));
   fireEvent.press(await screen.findByText('SRD 100.00 short'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark reviewed' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Next item' }));
+  await pressButton('Mark reviewed');
+  await pressButton('Next item');
 
   expect(await screen.findByText('Shift 0002')).toBeOnTheScreen();
 });

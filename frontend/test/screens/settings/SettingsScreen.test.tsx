@@ -1,14 +1,19 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { en } from '../../../src/locales/en';
 import { SettingsScreen } from '../../../src/screens/settings/SettingsScreen';
 import { loadPreferences } from '../../../src/services/preferences';
 import { createClockInOperation } from '../../../src/services/sync/createOperation';
-import { buildBusiness, buildMe, buildShop, FakeApiError, renderScreen } from '../../support';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import {
+  buildBusiness,
+  buildMe,
+  buildShop,
+  FakeApiError,
+  fillField,
+  pressButton,
+  renderScreen,
+  selectOption,
+} from '../../support';
 
 async function renderWithQueuedClockIn(): Promise<void> {
   const phone = await renderScreen(SettingsScreen);
@@ -19,13 +24,13 @@ async function renderWithQueuedClockIn(): Promise<void> {
 describe('preferences', () => {
   it('applies the picked language', async () => {
     await renderScreen(SettingsScreen);
-    await userEvent.press(screen.getByRole('radio', { name: 'Nederlands' }));
+    await selectOption('Nederlands');
     expect(await screen.findByRole('heading', { name: 'Instellingen' })).toBeOnTheScreen();
   });
 
   it('stores the picked appearance', async () => {
     await renderScreen(SettingsScreen);
-    await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+    await selectOption('Dark');
     expect(await loadPreferences()).toMatchObject({ appearance: 'dark' });
   });
 });
@@ -45,7 +50,7 @@ describe('roles', () => {
     const { api } = await renderScreen(SettingsScreen, { me: buildMe('owner') });
     api.respond('updateBusiness', buildBusiness());
     await pressButton(/Tolerance/);
-    fireEvent.changeText(screen.getByLabelText('Tolerance'), '30,5');
+    await fillField('Tolerance', '30,5');
     await pressButton('Save');
     await screen.findByText(en.settings.business.saved);
     expect(api.getRequests('updateBusiness')[0]?.body.tolerance_srd).toBe('30.50');

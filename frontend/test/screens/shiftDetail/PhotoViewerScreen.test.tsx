@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PhotoViewerScreen } from '../../../src/screens/photo/PhotoViewerScreen';
-import { renderScreen } from '../../support';
+import { pressButton, renderScreen } from '../../support';
 
 async function renderPhotoViewer() {
   await renderScreen(PhotoViewerScreen, { params: { title: 'Receipt', photoId: 'photo-1' } });
@@ -20,6 +20,6 @@ it('requests the full-size photo with the bearer token', async () => {
 
 it('loads the photo again on a retry after an error', async () => {
   fireEvent(await renderPhotoViewer(), 'error', { nativeEvent: { error: 'status=503' } });
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   expect(screen.getByLabelText('Receipt')).toBeOnTheScreen();
 });

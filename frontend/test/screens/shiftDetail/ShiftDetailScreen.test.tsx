@@ -2,19 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { lightColors } from '../../../src/theme/colors';
 import {
+  buildAdjustment,
   buildClosedShift,
+  buildCorrectionRequest,
+  buildExplainedShift,
   buildFlaggedShift,
   buildOpenShift,
+  buildUncountedShift,
+  COLLEAGUE,
   FakeApiError,
   pressButton,
 } from '../../support';
-import {
-  buildAdjustment,
-  buildCorrectionRequest,
-  buildExplainedShift,
-  buildUncountedShift,
-  COLLEAGUE,
-} from '../../support/reviewBuilders';
 import { renderShiftDetail } from './renderShiftDetail';
 
 const ACTION_LABELS = [

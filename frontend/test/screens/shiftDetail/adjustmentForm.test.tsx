@@ -3,12 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildFlaggedShift,
   buildOpenShift,
+  buildUncountedShift,
+  COLLEAGUE,
   fillField,
   pickTime,
   pressButton,
   selectOption,
+  toggleSwitch,
 } from '../../support';
-import { buildUncountedShift, COLLEAGUE } from '../../support/reviewBuilders';
 import { renderShiftDetail } from './renderShiftDetail';
 
 async function openAdjustmentForm(shift = buildFlaggedShift()) {
@@ -41,7 +43,7 @@ describe('adjustment', () => {
   it('sends money that is in the till', async () => {
     const { getBodies } = await openAdjustmentForm();
     await fillField('Amount', '100');
-    fireEvent.press(screen.getByRole('switch', { name: /This money is in the till/ }));
+    await toggleSwitch(/This money is in the till/);
     await submitAdjustment();
     expect(getBodies()).toMatchObject([
       { adjustment_type: 'cash', amount_srd: '100.00', affects_till: true },

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Language } from '../../../src/domain/language';
 import type { ShiftDetailResponse } from '../../../src/services/api';
-import { buildFlaggedShift, pressButton } from '../../support';
-import { buildUncountedShift } from '../../support/reviewBuilders';
+import { buildFlaggedShift, buildUncountedShift, pressButton } from '../../support';
 import { renderShiftDetail } from './renderShiftDetail';
 
 async function shareSlip(overrides: Partial<ShiftDetailResponse>, language: Language) {

@@ -1,14 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  buildAdjustment,
+  buildCorrectionRequest,
   buildFlaggedShift,
+  COLLEAGUE,
   FakeApiError,
   fillField,
   pickTime,
   pressButton,
   selectOption,
 } from '../../support';
-import { buildAdjustment, buildCorrectionRequest, COLLEAGUE } from '../../support/reviewBuilders';
 import { renderShiftDetail } from './renderShiftDetail';
 
 describe('requesting', () => {

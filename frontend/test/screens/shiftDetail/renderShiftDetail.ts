@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Language } from '../../../src/domain/language';
 import { ShiftDetailScreen } from '../../../src/screens/shiftDetail/ShiftDetailScreen';
 import type { Role, ShiftDetailResponse } from '../../../src/services/api';
-import { buildMe, FakeApiServer, renderScreen } from '../../support';
-import { buildCorrectionRequest } from '../../support/reviewBuilders';
+import { buildCorrectionRequest, buildMe, FakeApiServer, renderScreen } from '../../support';
 
 /** Resolves once `shift` is shown. Every write succeeds and changes nothing. */
 export async function renderShiftDetail(

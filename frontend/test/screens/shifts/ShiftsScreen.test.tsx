@@ -7,16 +7,19 @@ import type { ShiftDetailResponse } from '../../../src/services/api';
 import { lightColors } from '../../../src/theme/colors';
 import {
   buildClosedShift,
+  buildExplainedShift,
   buildFlaggedShift,
   buildMe,
   buildPage,
+  buildUncountedShift,
   FakeApiServer,
   getTimeHoursAgo,
   MEMBER_ID,
+  pressButton,
   renderScreen,
+  selectOption,
   SHOP_ID,
 } from '../../support';
-import { buildExplainedShift, buildUncountedShift } from '../../support/reviewBuilders';
 
 async function renderShifts(shifts: ShiftDetailResponse[], params?: ShiftFilters) {
   const api = new FakeApiServer();
@@ -86,8 +89,8 @@ describe('filters', () => {
 
   it('applies a picked status', async () => {
     const { getLastQuery } = await renderShifts([], { range: null });
-    fireEvent.press(await screen.findByRole('button', { name: 'Status: All statuses' }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Flagged' }));
+    await pressButton('Status: All statuses');
+    await selectOption('Flagged');
     await waitFor(() => expect(getLastQuery()).toEqual({ status: 'flagged' }));
   });
 
@@ -97,13 +100,13 @@ describe('filters', () => {
       status: 'open',
       range: null,
     });
-    fireEvent.press(await screen.findByRole('button', { name: 'Clear filter Shop' }));
+    await pressButton('Clear filter Shop');
     await waitFor(() => expect(getLastQuery()).toEqual({ status: 'open' }));
   });
 
   it('clears all filters from the empty state', async () => {
     const { getLastQuery } = await renderShifts([], { shopId: SHOP_ID });
-    fireEvent.press(await screen.findByRole('button', { name: 'Show all shifts' }));
+    await pressButton('Show all shifts');
     await screen.findByText('No shifts yet');
     expect(getLastQuery()).toEqual({});
   });

@@ -8,6 +8,8 @@ import {
   buildPage,
   FakeApiError,
   FakeApiServer,
+  fillField,
+  pressButton,
   renderScreen,
   SHOP_ID,
 } from '../../support';
@@ -25,19 +27,17 @@ async function renderForm(role: Role, member?: MemberResponse) {
   return phone;
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
-function fillInvite() {
-  fireEvent.changeText(screen.getByLabelText('Name'), ' Ravi Kalloe ');
-  fireEvent.changeText(screen.getByLabelText('E-mail address'), ' Ravi@Example.com');
-  fireEvent.changeText(screen.getByLabelText('Hourly wage'), '52,5');
+async function fillInvite() {
+  await fillField('Name', ' Ravi Kalloe ');
+  await fillField('E-mail address', ' Ravi@Example.com');
+  await fillField('Hourly wage', '52,5');
 }
 
 it('invites with input as people type it', async () => {
   const { api, hasGoneBack } = await renderForm('owner');
 
-  fillInvite();
-  pressButton('Send invite');
+  await fillInvite();
+  await pressButton('Send invite');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(api.getRequests('inviteMember')[0]?.body).toEqual({
@@ -54,7 +54,7 @@ it('requires a shop for an employee', async () => {
   await renderForm('owner');
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Centrum' }));
-  pressButton('Send invite');
+  await pressButton('Send invite');
 
   expect(await screen.findByText('Choose at least one shop.')).toBeOnTheScreen();
 });
@@ -63,8 +63,8 @@ it('keeps the input when the invite is refused', async () => {
   const { api } = await renderForm('owner');
   api.failNext('inviteMember', new FakeApiError(409, 'member_exists'));
 
-  fillInvite();
-  pressButton('Send invite');
+  await fillInvite();
+  await pressButton('Send invite');
 
   await screen.findByRole('alert');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(/Ravi Kalloe/);
@@ -73,8 +73,8 @@ it('keeps the input when the invite is refused', async () => {
 it('sends only the edited field', async () => {
   const { api, hasGoneBack } = await renderForm('owner', ravi);
 
-  fireEvent.changeText(screen.getByLabelText('Hourly wage'), '60');
-  pressButton('Save');
+  await fillField('Hourly wage', '60');
+  await pressButton('Save');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(api.getRequests('updateMember')[0]?.body).toEqual({
@@ -108,9 +108,9 @@ it.each([
 ] as const)('changes a member with status %s through %s', async (status, action, expected) => {
   const { api, hasGoneBack } = await renderForm('owner', { ...ravi, status });
 
-  pressButton(action);
+  await pressButton(action);
   await screen.findByText(/Ravi Kalloe\?$/);
-  pressButton(action);
+  await pressButton(action);
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(api.getRequests('updateMember')[0]?.body).toMatchObject({ status: expected });

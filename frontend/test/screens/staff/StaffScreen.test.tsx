@@ -8,7 +8,10 @@ import {
   buildPage,
   buildShop,
   FakeApiServer,
+  fillField,
+  pressButton,
   renderScreen,
+  selectOption,
 } from '../../support';
 
 const members = [
@@ -28,12 +31,10 @@ async function renderStaff(role: Role = 'owner') {
   return phone;
 }
 
-const openShops = () => fireEvent.press(screen.getByRole('radio', { name: 'Shops' }));
-
 it('finds a name without its accent or capital', async () => {
   await renderStaff();
 
-  fireEvent.changeText(screen.getByLabelText('Search by name or e-mail'), 'zoe ');
+  await fillField('Search by name or e-mail', 'zoe ');
 
   expect(screen.getByText('Zoë Pinas')).toBeOnTheScreen();
   expect(screen.queryByText('Ravi Kalloe')).toBeNull();
@@ -43,7 +44,7 @@ it('lists deactivated members on request', async () => {
   await renderStaff();
   expect(screen.queryByText('Kevin Linger')).toBeNull();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Deactivated (1)' }));
+  await pressButton('Deactivated (1)');
 
   expect(screen.getByText('Kevin Linger')).toBeOnTheScreen();
 });
@@ -52,7 +53,7 @@ it('resends an invite', async () => {
   const { api } = await renderStaff();
   api.respond('resendInvite', undefined);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Resend' }));
+  await pressButton('Resend');
 
   await screen.findByText(/^Invite sent to/);
   expect(api.getRequests('resendInvite')[0]?.path).toEqual({ member_id: 'm5' });
@@ -67,7 +68,7 @@ it('does not let a manager open another manager', async () => {
 it('does not offer a manager to add a shop', async () => {
   await renderStaff('manager');
 
-  openShops();
+  await selectOption('Shops');
 
   await screen.findByRole('button', { name: /^Centrum/ });
   expect(screen.queryByRole('button', { name: 'Add shop' })).toBeNull();
@@ -77,10 +78,10 @@ it('deactivates a shop', async () => {
   const { api } = await renderStaff();
   api.respond('updateShop', buildShop());
 
-  openShops();
-  fireEvent.press(await screen.findByRole('button', { name: /^Centrum/ }));
+  await selectOption('Shops');
+  await pressButton(/^Centrum/);
   fireEvent.press(await screen.findByRole('switch'));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   await screen.findByText('Centrum saved');
   expect(api.getRequests('updateShop')[0]?.body).toEqual({ name: 'Centrum', active: false });

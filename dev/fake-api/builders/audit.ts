@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AuditEntryResponse } from '../../../src/services/api';
-import { getTimeHoursAgo, MEMBER_ID, SHOP_ID } from '../../support';
+import type { AuditEntryResponse } from '../../../frontend/src/services/api';
+import { getTimeHoursAgo, MEMBER_ID, SHOP_ID } from './common';
 
 const EXPENSE_SNAPSHOT = {
   shop_id: SHOP_ID,

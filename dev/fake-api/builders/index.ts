@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './adjustments';
+export * from './audit';
+export * from './cash';
+export * from './common';
+export * from './reports';
+export * from './shifts';
