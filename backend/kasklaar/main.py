@@ -1,5 +1,6 @@
 """Production entry: `uvicorn kasklaar.main:app`."""
 
+import gc
 from pathlib import Path
 from urllib.parse import unquote
 
@@ -34,3 +35,6 @@ api = create_app(
 )
 # Wrapped from the outside, so that a 500 response also gets their headers.
 app = RequestLogMiddleware(HttpsMiddleware(api))
+
+# Start-up objects live as long as the process. A full collection that scans them stalls requests.
+gc.freeze()

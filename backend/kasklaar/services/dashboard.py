@@ -8,18 +8,18 @@ from kasklaar.domain.enums import Role
 from kasklaar.domain.periods import get_current_date
 from kasklaar.models import CashMovement, Shift, Shop
 from kasklaar.schemas.report import DashboardResponse, DashboardShop, Totals
-from kasklaar.services.filters import FilterShape, bind_filters
+from kasklaar.services.filters import bind_filters
 from kasklaar.services.rows import RowSelect, fetch_rows
 from kasklaar.services.scope import Caller, get_scope_condition
 from kasklaar.services.shops import SHOP_NAME_ORDER
-from kasklaar.services.totals import select_figures, select_totals
+from kasklaar.services.totals import select_totals
 
 
 async def get_dashboard(session: AsyncSession, caller: Caller) -> DashboardResponse:
     today = get_current_date()
     shape, parameters = bind_filters(caller, start_date=today, end_date=today)
-    total_rows = await fetch_rows(session, _select_totals_by_shop(shape), parameters)
-    # The rollup's row for all shops has shop_id None.
+    total_rows = await fetch_rows(session, select_totals(shape, "shop_id"), parameters)
+    # The row for all shops has shop_id None.
     totals_by_shop_id = {row["shop_id"]: Totals.model_validate(row) for row in total_rows}
 
     shops = []
@@ -29,13 +29,6 @@ async def get_dashboard(session: AsyncSession, caller: Caller) -> DashboardRespo
             totals = totals or Totals()
             shops.append(DashboardShop(**row, closed_shift_count=totals.shift_count, totals=totals))
     return DashboardResponse(date=today, totals=totals_by_shop_id[None], shops=shops)
-
-
-@cache
-def _select_totals_by_shop(shape: FilterShape) -> RowSelect:
-    figures = select_figures(shape)
-    shop_id = figures.c.shop_id
-    return select_totals(figures).add_columns(shop_id).group_by(func.rollup(shop_id))
 
 
 @cache

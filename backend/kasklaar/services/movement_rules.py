@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, literal_column, select, update
+from sqlalchemy import exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import Role
@@ -19,38 +19,31 @@ from kasklaar.services.shift_opening import find_open_shift
 # Two requests of one phone can each be off by the uncorrected skew, in opposite directions.
 CLOCK_IN_MARGIN = 2 * MAX_CLOCK_SKEW
 
-# After a force-close the member may have stayed at the till, with their count still queued.
-SHIFT_END_TIME = func.greatest(
-    Shift.clock_out_at, func.coalesce(Shift.counted_at, Shift.clock_in_at + MAX_SHIFT_DURATION)
-)
-# Newest first, so that the search ends at the current shift instead of passing the whole history.
-OWN_SHIFT_QUERY = (
-    select(Shift.id)
-    .where(
-        Shift.member_id == bindparam("member_id"),
-        Shift.shop_id == bindparam("shop_id"),
-        Shift.clock_in_at <= bindparam("occurred_at"),
-        Shift.clock_out_at.is_(None) | (bindparam("occurred_at") <= SHIFT_END_TIME),
-    )
-    .order_by(Shift.clock_in_at.desc())
-    .limit(literal_column("1"))
-)
-
 
 async def resolve_time_in_own_shift(
     session: AsyncSession, caller: Caller, shop_id: UUID, occurred_at: datetime
 ) -> datetime:
     """Return the time to store, or raise if the caller had no shift at the shop then."""
-    parameters = {"member_id": caller.member_id, "shop_id": shop_id, "occurred_at": occurred_at}
-    if await session.scalar(OWN_SHIFT_QUERY, parameters) is not None:
+    open_shift = await find_open_shift(session, caller)
+    if open_shift is not None and open_shift.shop_id != shop_id:
+        open_shift = None
+    if open_shift is not None and open_shift.clock_in_at <= occurred_at:
+        return occurred_at
+
+    # After a force-close the member may have stayed at the till, with their count still queued.
+    count_time = func.coalesce(Shift.counted_at, Shift.clock_in_at + MAX_SHIFT_DURATION)
+    closed_shift = exists().where(
+        Shift.member_id == caller.member_id,
+        Shift.shop_id == shop_id,
+        Shift.clock_in_at <= occurred_at,
+        func.greatest(Shift.clock_out_at, count_time) >= occurred_at,
+    )
+    if await session.scalar(select(closed_shift)):
         return occurred_at
 
     # Clock correction can move a clock-in past a movement that was tapped after it.
-    open_shift = await find_open_shift(session, caller)
-    if (
-        open_shift is not None
-        and open_shift.shop_id == shop_id
-        and (open_shift.time_replaced or open_shift.clock_in_at - occurred_at <= CLOCK_IN_MARGIN)
+    if open_shift is not None and (
+        open_shift.time_replaced or open_shift.clock_in_at - occurred_at <= CLOCK_IN_MARGIN
     ):
         return open_shift.clock_in_at
 

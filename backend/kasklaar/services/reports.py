@@ -2,7 +2,7 @@ from dataclasses import asdict
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.periods import DateRange, get_period_range, get_previous_period_range
@@ -21,7 +21,7 @@ from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.rows import RowSelect, fetch_rows
 from kasklaar.services.scope import Caller, get_visible
 from kasklaar.services.shops import list_shops_by_name
-from kasklaar.services.totals import select_figures, select_totals
+from kasklaar.services.totals import select_totals
 
 NO_TOTALS = Totals()
 
@@ -48,14 +48,15 @@ async def get_range_report(
     totals_by_date = dict.fromkeys(date_range.list_dates(), NO_TOTALS)
     totals_by_shop_id = {}
     category_totals = []
-    for row in await fetch_rows(session, _select_grouped_totals(shape), parameters):
+    statement = select_totals(shape, "date", "shop_id", "category")
+    for row in await fetch_rows(session, statement, parameters):
         if row["date"] is not None:
             totals_by_date[row["date"]] = Totals.model_validate(row)
         elif row["shop_id"] is not None:
             totals_by_shop_id[row["shop_id"]] = Totals.model_validate(row)
         elif row["category"] is not None:
             category_totals.append(CategoryTotal.model_validate(row))
-        elif row["spans_categories"]:
+        else:
             totals = Totals.model_validate(row)
 
     return RangeReport(
@@ -77,18 +78,6 @@ async def get_range_report(
 
 
 @cache
-def _select_grouped_totals(shape: FilterShape) -> RowSelect:
-    """One row for each day, each shop and each category, and one for all."""
-    figures = select_figures(shape)
-    group_columns = (figures.c.date, figures.c.shop_id, figures.c.category)
-    return (
-        select_totals(figures)
-        .add_columns(*group_columns, func.grouping(figures.c.category).label("spans_categories"))
-        .group_by(func.grouping_sets(tuple_(), *group_columns))
-    )
-
-
-@cache
 def _select_net_result(shape: FilterShape) -> RowSelect:
     """PostgreSQL skips the sums that the net result does not need."""
-    return select(select_totals(select_figures(shape)).subquery().c.net_result_srd)
+    return select(select_totals(shape).subquery().c.net_result_srd)

@@ -95,26 +95,31 @@ def _select_member_totals(shape: FilterShape) -> RowSelect:
 
 
 async def get_own_hours(session: AsyncSession, caller: Caller) -> HoursResponse:
+    first_date = get_current_date() - OWN_HOURS_HISTORY
+    first_week = get_period_range(Period.WEEK, first_date).start_date
+    first_month = get_period_range(Period.MONTH, first_date).start_date
+    start_time = get_day_start(min(first_week, first_month))
+    parameters = {"member_id": caller.member_id, "start_time": start_time}
+    rows = await fetch_rows(session, _select_own_hours(), parameters)
+    # The earlier of the two start dates would add an incomplete period to the other list.
     return HoursResponse(
-        weeks=await _list_own_hours(session, caller, Period.WEEK),
-        months=await _list_own_hours(session, caller, Period.MONTH),
+        weeks=[row for row in rows if row["is_week"] and row["start_date"] >= first_week],
+        months=[row for row in rows if not row["is_week"] and row["start_date"] >= first_month],
     )
 
 
-async def _list_own_hours(session: AsyncSession, caller: Caller, period: Period) -> list[Row]:
-    first_period = get_period_range(period, get_current_date() - OWN_HOURS_HISTORY)
-    start_time = get_day_start(first_period.start_date)
-    parameters = {"member_id": caller.member_id, "start_time": start_time}
-    return await fetch_rows(session, _select_own_hours(period), parameters)
-
-
 @cache
-def _select_own_hours(period: Period) -> RowSelect:
+def _select_own_hours() -> RowSelect:
     work_date = cast(Shift.work_date, DateTime)
-    start_date = cast(func.date_trunc(literal_column(f"'{period}'"), work_date), Date)
+    week, month = (
+        cast(func.date_trunc(literal_column(f"'{period}'"), work_date), Date)
+        for period in (Period.WEEK, Period.MONTH)
+    )
+    start_date = func.coalesce(week, month).label("start_date")
     return (
         select(
-            start_date.label("start_date"),
+            week.is_not(None).label("is_week"),
+            start_date,
             func.count().label("shift_count"),
             func.sum(Shift.adjusted_hours).label("hours"),
         )
@@ -123,6 +128,6 @@ def _select_own_hours(period: Period) -> RowSelect:
             Shift.clock_out_at.is_not(None),
             Shift.clock_in_at >= bindparam("start_time"),
         )
-        .group_by(start_date)
+        .group_by(func.grouping_sets(week, month))
         .order_by(start_date.desc())
     )

@@ -1,16 +1,20 @@
 """The SQL behind every total, so that Dashboard, reports and exports agree."""
 
+from collections.abc import Mapping
 from decimal import Decimal
+from functools import cache
 from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
     Label,
+    SQLColumnExpression,
     Subquery,
     func,
     literal_column,
     null,
     select,
+    tuple_,
     union_all,
 )
 
@@ -36,44 +40,51 @@ SHIFT_TOTAL_COLUMNS: list[Label[Any]] = [
     sum_or_zero(Shift.adjusted_labor_cost_srd).label("labor_cost_srd"),
 ]
 
+SHIFT_GROUPS = {"date": Shift.work_date, "shop_id": Shift.shop_id}
+EXPENSE_GROUPS = {"date": Expense.date, "shop_id": Expense.shop_id, "category": Expense.category}
+
 
 def build_closed_shift_condition(shape: FilterShape) -> ColumnElement[bool]:
     return shape.build_condition(Shift) & Shift.clock_out_at.is_not(None)
 
 
-def select_figures(shape: FilterShape) -> Subquery:
-    """One row per day and shop for shifts, and one per day, shop and category for expenses."""
-    expense_figures = (
-        select(
-            Expense.date,
-            Expense.shop_id,
-            Expense.category,
-            func.sum(Expense.amount_srd).label("expenses_srd"),
-            *(SQL_ZERO.label(column.name) for column in SHIFT_TOTAL_COLUMNS),
-        )
-        .where(shape.build_condition(Expense), ~Expense.voided)
-        .group_by(Expense.date, Expense.shop_id, Expense.category)
-    )
-    shift_figures = (
-        select(Shift.work_date, Shift.shop_id, null(), SQL_ZERO, *SHIFT_TOTAL_COLUMNS)
-        .where(build_closed_shift_condition(shape))
-        .group_by(Shift.work_date, Shift.shop_id)
-    )
-    return union_all(expense_figures, shift_figures).subquery("figures")
-
-
-def sum_shift_totals(figures: Subquery) -> list[Label[Decimal]]:
+def sum_shift_totals(sums: Subquery) -> list[Label[Decimal]]:
     """Return the columns of `ShiftTotals`, summed over rows that hold `SHIFT_TOTAL_COLUMNS`."""
-    return [
-        sum_or_zero(figures.c[column.name]).label(column.name) for column in SHIFT_TOTAL_COLUMNS
-    ]
+    return [sum_or_zero(sums.c[column.name]).label(column.name) for column in SHIFT_TOTAL_COLUMNS]
 
 
-def select_totals(figures: Subquery) -> RowSelect:
-    """Select the columns of `Totals`, summed over the rows of `select_figures`."""
-    net_result = figures.c.commission_srd - figures.c.labor_cost_srd - figures.c.expenses_srd
-    return select(
-        *sum_shift_totals(figures),
-        sum_or_zero(figures.c.expenses_srd).label("expenses_srd"),
-        sum_or_zero(net_result).label("net_result_srd"),
+@cache
+def select_totals(shape: FilterShape, *group_names: str) -> RowSelect:
+    """Select the columns of `Totals`, and those in `group_names`: date, shop_id or category.
+
+    There is a row for each value of each group, in which the other groups are null, and a row for
+    all records, in which every group is null.
+    """
+    expense_sums = _select_groups(EXPENSE_GROUPS, group_names).add_columns(
+        sum_or_zero(Expense.amount_srd).label("expenses_srd"),
+        *(SQL_ZERO.label(column.name) for column in SHIFT_TOTAL_COLUMNS),
     )
+    shift_sums = _select_groups(SHIFT_GROUPS, group_names).add_columns(
+        SQL_ZERO, *SHIFT_TOTAL_COLUMNS
+    )
+    sums = union_all(
+        expense_sums.where(shape.build_condition(Expense), ~Expense.voided),
+        shift_sums.where(build_closed_shift_condition(shape)),
+    ).subquery("sums")
+    groups = [sums.c[name] for name in group_names]
+    net_result = sums.c.commission_srd - sums.c.labor_cost_srd - sums.c.expenses_srd
+    return select(
+        *groups,
+        *sum_shift_totals(sums),
+        sum_or_zero(sums.c.expenses_srd).label("expenses_srd"),
+        sum_or_zero(net_result).label("net_result_srd"),
+    ).group_by(*groups)
+
+
+def _select_groups(
+    columns: Mapping[str, SQLColumnExpression[Any]], group_names: tuple[str, ...]
+) -> RowSelect:
+    """A group that `columns` lacks is null in every row."""
+    own_groups = [columns[name] for name in group_names if name in columns]
+    labels = [(columns[name] if name in columns else null()).label(name) for name in group_names]
+    return select(*labels).group_by(func.grouping_sets(tuple_(), *own_groups))

@@ -47,3 +47,11 @@ async def test_pages_span_all_kinds_newest_first(owner):
 @pytest.mark.usefixtures("mixed_queue")
 async def test_counts_cover_all_pages(owner):
     assert_fields(await owner.fetch("/review-queue", limit=1), total_count=3, discrepancy_count=1)
+
+
+async def test_counts_remain_on_a_page_that_has_become_empty(owner):
+    older_shift = await owner.work_hours("08:00", "12:00", "100", day=1)
+    await owner.work_hours("08:00", "12:00", "300", day=2)
+    cursor = (await owner.fetch("/review-queue", limit=1))["next_cursor"]
+    await owner.submit(f"/shifts/{older_shift['id']}/review")
+    assert_fields(await owner.fetch("/review-queue", cursor=cursor), items=[], total_count=1)

@@ -4,7 +4,7 @@ from tests.support.api_user import (
     assert_fields,
     read_error,
 )
-from tests.support.times import get_time
+from tests.support.times import CURRENT_TIME, get_time, parse_time
 
 pytestmark = pytest.mark.usefixtures("clock")
 
@@ -56,6 +56,14 @@ async def test_own_hours_are_per_week_and_month(employee, worked_shifts):
         ],
         "months": [{"start_date": "2025-09-01", "shift_count": 3, "hours": "18.00"}],
     }
+
+
+async def test_own_hours_start_with_a_complete_week(owner, clock):
+    clock.move_to(parse_time("2024-09-05T20:00-03:00").timestamp())
+    await owner.work_shift()
+    clock.move_to(CURRENT_TIME.timestamp())
+    hours = await owner.fetch("/me/hours")
+    assert (len(hours["weeks"]), len(hours["months"])) == (0, 1)
 
 
 async def test_empty_range_has_no_members(owner):
