@@ -14,7 +14,6 @@ import {
   FakeApiError,
   getTimeHoursAgo,
   MEMBER_ID,
-  MEMBER_ID,
   pressButton,
   renderScreen,
   selectOption,
