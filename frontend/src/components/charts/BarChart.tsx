@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { fontFamilies, spacing, useAppTheme } from '../../theme';
-import { FigureRow } from '../display/FigureRow';
+import { BarStepper } from './BarStepper';
 import { calculateBarChartLayout } from './barChartLayout';
 
 export interface Bar {
@@ -40,7 +40,7 @@ function shortenLabel(label: string, availableWidth: number): string {
   return label.length <= maxLength ? label : `${label.slice(0, maxLength - 1).trimEnd()}…`;
 }
 
-/** A tap on a column shows its value. The largest bar is selected until then. */
+/** Shows the value of one bar: the largest, until the user taps a column or steps to another. */
 export function BarChart({ label, bars, formatValue, formatTick }: BarChartProps): ReactNode {
   const { colors } = useAppTheme();
   const [width, setWidth] = useState(0);
@@ -107,6 +107,7 @@ export function BarChart({ label, bars, formatValue, formatTick }: BarChartProps
           {bars.map((bar) => (
             <Pressable
               key={bar.key}
+              testID="chart-column"
               role="button"
               aria-label={`${bar.title}: ${formatValue(bar.value)}`}
               onPress={() => setSelectedKey(bar.key)}
@@ -116,14 +117,20 @@ export function BarChart({ label, bars, formatValue, formatTick }: BarChartProps
         </View>
       </View>
       {selectedBar && (
-        <FigureRow label={selectedBar.title} value={formatValue(selectedBar.value)} bold />
+        <BarStepper
+          title={selectedBar.title}
+          value={formatValue(selectedBar.value)}
+          index={bars.indexOf(selectedBar)}
+          barCount={bars.length}
+          onChange={(index) => setSelectedKey(bars[index]?.key ?? null)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.sm },
+  chart: { gap: spacing.xs },
   plot: { height: MARGIN.top + PLOT_HEIGHT + MARGIN.bottom },
   columns: {
     position: 'absolute',

@@ -32,8 +32,7 @@ export function DifferenceChart({
   const slotPercentage = 100 / Math.max(differences.length, MIN_SLOT_COUNT);
 
   function getBarColor(difference: number): string {
-    if (!isWithinTolerance(difference, toleranceCents)) return colors.error;
-    return difference < 0 ? colors.warning : colors.primary;
+    return isWithinTolerance(difference, toleranceCents) ? colors.primary : colors.error;
   }
 
   return (

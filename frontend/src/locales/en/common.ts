@@ -108,6 +108,7 @@ export const common = {
     to: 'Up to and including',
   },
   allShops: 'All shops',
+  chart: { previousBar: 'Previous bar', nextBar: 'Next bar' },
   clearFilter: 'Clear filter {{label}}',
   clearSearch: 'Clear search',
   hoursWithUnit: '{{hours}} h',
@@ -117,7 +118,7 @@ export const common = {
     loading: 'Loading',
     errorTitle: 'This could not be loaded',
     offlineTitle: 'Connect to load this',
-    offlineMessage: 'It loads as soon as you are back online.',
+    offlineMessage: 'Loading starts as soon as you are back online.',
     refreshFailed: 'Could not refresh. You see the last saved figures.',
   },
   discardChanges: {

@@ -20,7 +20,7 @@ export const reports = {
   differenceBeforeAdjustments: 'Before adjustments the difference was {{amount}}.',
   expensesByCategory: 'Expenses by category',
   measure: 'Show in the chart',
-  grouping: 'Bars',
+  grouping: 'Group the chart',
   byDay: 'By day',
   byShop: 'By shop',
   noShifts: 'No closed shifts in this period. Figures appear as soon as someone closes one.',

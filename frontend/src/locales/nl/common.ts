@@ -110,6 +110,7 @@ export const common: typeof english = {
     to: 'Tot en met',
   },
   allShops: 'Alle winkels',
+  chart: { previousBar: 'Vorige staaf', nextBar: 'Volgende staaf' },
   clearFilter: 'Filter {{label}} wissen',
   clearSearch: 'Zoekopdracht wissen',
   hoursWithUnit: '{{hours}} uur',
@@ -117,7 +118,7 @@ export const common: typeof english = {
   voided: 'Ongeldig',
   states: {
     loading: 'Bezig met laden',
-    errorTitle: 'Dit kon niet worden geladen',
+    errorTitle: 'Laden is niet gelukt',
     offlineTitle: 'Maak verbinding met internet om dit te laden',
     offlineMessage: 'Het laden begint zodra u weer online bent.',
     refreshFailed: 'Vernieuwen is mislukt. U ziet de laatst opgeslagen cijfers.',

@@ -2,7 +2,7 @@ import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
   offlineTitle: 'Maak verbinding met internet om rapporten te laden',
-  offlineMessage: 'Ze worden geladen zodra u weer online bent.',
+  offlineMessage: 'Het laden begint zodra u weer online bent.',
   previous: {
     day: 'Vorige dag',
     week: 'Vorige week',
@@ -22,7 +22,7 @@ export const reports: typeof english = {
   differenceBeforeAdjustments: 'Vóór correcties was het kasverschil {{amount}}.',
   expensesByCategory: 'Uitgaven per categorie',
   measure: 'Toon in de grafiek',
-  grouping: 'Staven',
+  grouping: 'Indeling van de grafiek',
   byDay: 'Per dag',
   byShop: 'Per winkel',
   noShifts:

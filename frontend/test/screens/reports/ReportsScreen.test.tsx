@@ -90,6 +90,28 @@ it('shows the value of a tapped bar', async () => {
   expect(screen.getByText('SRD 500.00')).toBeOnTheScreen();
 });
 
+it('steps from the largest bar to the previous one', async () => {
+  await renderReports();
+
+  pressButton('Previous bar');
+
+  expect(screen.getByTestId('selected-bar')).toHaveTextContent('Sat 1 MarSRD 500.00');
+});
+
+it('does not step past the last bar', async () => {
+  await renderReports();
+
+  expect(screen.getByRole('button', { name: 'Next bar' })).toBeDisabled();
+});
+
+it('draws no chart for a period without shifts or values', async () => {
+  const emptyTotals = buildTotals({ shift_count: 0 });
+  const daily_totals = report.daily_totals.map(({ date }) => ({ date, totals: emptyTotals }));
+  await renderReports({ ...report, totals: emptyTotals, daily_totals });
+
+  expect(screen.queryByTestId('chart-column')).toBeNull();
+});
+
 it('draws the chosen measure', async () => {
   await renderReports();
 

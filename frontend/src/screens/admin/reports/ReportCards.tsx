@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider, FigureRow, KeyFigure, StatGrid, Text } from '../../../components';
 import { parseDecimal } from '../../../domain/money';
 import { getToday, type Period } from '../../../domain/periods';
+import { isWithinTolerance } from '../../../domain/shiftTotals';
 import { useFormat } from '../../../hooks/useFormat';
+import { useSession } from '../../../hooks/useMe';
 import type { CategoryTotal, ReportResponse, Totals } from '../../../services/api';
 import { spacing } from '../../../theme';
 
@@ -56,7 +58,8 @@ export function DifferencesCard({ totals }: { totals: Totals }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const formatSigned = (amount: string): string => formatAmount(amount, { signed: true });
-  const hasShortage = parseDecimal(totals.shortage_srd) < 0;
+  const toleranceCents = parseDecimal(useSession().business.tolerance_srd);
+  const isShortageTolerated = isWithinTolerance(parseDecimal(totals.shortage_srd), toleranceCents);
   return (
     <Card>
       <StatGrid
@@ -64,7 +67,7 @@ export function DifferencesCard({ totals }: { totals: Totals }): ReactNode {
           {
             label: t('common.figures.short'),
             value: formatSigned(totals.shortage_srd),
-            color: hasShortage ? 'error' : undefined,
+            color: isShortageTolerated ? undefined : 'error',
           },
           { label: t('common.figures.over'), value: formatSigned(totals.overage_srd) },
           {

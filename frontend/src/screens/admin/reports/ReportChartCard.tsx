@@ -52,6 +52,7 @@ export function ReportChartCard({ report }: { report: ReportResponse }): ReactNo
   const [pickedGrouping, setPickedGrouping] = useState<Grouping>('byDay');
   const [isMeasureSheetOpen, setIsMeasureSheetOpen] = useState(false);
 
+  const hasShifts = report.totals.shift_count > 0;
   const dayCount = report.daily_totals.length;
   const grouping = dayCount === 1 ? 'byShop' : pickedGrouping;
   const field = MEASURE_FIELDS[measure];
@@ -96,13 +97,15 @@ export function ReportChartCard({ report }: { report: ReportResponse }): ReactNo
           />
         )}
       </View>
-      <BarChart
-        label={`${measureLabel}, ${t(`reports.${grouping}`)}`}
-        bars={bars}
-        formatValue={formatValue}
-        formatTick={(value) => formatAxisTick(value, language)}
-      />
-      {report.totals.shift_count === 0 && <Text variant="caption">{t('reports.noShifts')}</Text>}
+      {(hasShifts || bars.some(({ value }) => value !== 0)) && (
+        <BarChart
+          label={`${measureLabel}, ${t(`reports.${grouping}`)}`}
+          bars={bars}
+          formatValue={formatValue}
+          formatTick={(value) => formatAxisTick(value, language)}
+        />
+      )}
+      {!hasShifts && <Text variant="caption">{t('reports.noShifts')}</Text>}
       {isMeasureSheetOpen && (
         <OptionSheet<Measure>
           title={t('reports.measure')}
