@@ -13,7 +13,7 @@ async function pickValue(page: Page, fieldLabel: string, value: string): Promise
 async function requestCommissionCorrection(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Ask for a correction' }).click();
   await page.getByRole('radio', { name: 'Commission' }).click();
-  await page.getByLabel('Right amount').fill('525');
+  await page.getByLabel('Correct amount').fill('525');
   await page.getByLabel('Reason').fill('Typed a zero too many');
   await page.getByRole('button', { name: 'Send request' }).click();
   await expect(page.getByTestId('correction-request')).toContainText('Waiting');
@@ -73,6 +73,6 @@ test('shows the employee why a correction was rejected', async ({
   await managerPage.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
 
   await expect(employeePage.getByTestId('correction-request')).toContainText('Rejected');
-  await expect(employeePage.getByText('Why not: The sheet says 5,250')).toBeVisible();
+  await expect(employeePage.getByText('Reason for rejecting: The sheet says 5,250')).toBeVisible();
   await expect(employeePage.getByRole('group', { name: 'Commission 5,250.00' })).toBeVisible();
 });

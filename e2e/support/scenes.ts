@@ -34,6 +34,8 @@ export const scene = test.extend<{
 }>({
   capture: ({ language }, provide) =>
     provide(async (page, name, { isScrolledToEnd = false } = {}) => {
+      // A phone has no pointer, so no control may show its hover color.
+      await page.mouse.move(0, 0);
       for (const variant of SELECTED_VARIANTS.filter((item) => item.language === language)) {
         await page.setViewportSize(variant.viewport);
         await page.emulateMedia({ colorScheme: variant.colorScheme });

@@ -44,15 +44,19 @@ export function formatDate(value: IsoDate | Instant, style: DateStyle, language:
   return format(day, pattern, { locale: LOCALES[language] }).replace(/\./g, '');
 }
 
-/** Formats a range as "11 Jan 2027", "January 2027" or "4 Jan – 10 Jan 2027". */
+/** Formats a range as "11 Jan 2027", "January 2027" or "4–10 Jan 2027". */
 export function formatDateRange(range: DateRange, language: Language): string {
   const { startDate, endDate } = range;
   if (startDate === endDate) return formatDate(startDate, 'medium', language);
   if (isSameRange(range, getPeriodRange('month', startDate))) {
     return formatDate(startDate, 'monthYear', language);
   }
+  const end = formatDate(endDate, 'medium', language);
+  if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
+    return `${formatDate(startDate, 'dayNumber', language)}–${end}`;
+  }
   const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'dayMonth' : 'medium';
-  return `${formatDate(startDate, startStyle, language)} – ${formatDate(endDate, 'medium', language)}`;
+  return `${formatDate(startDate, startStyle, language)} – ${end}`;
 }
 
 /** Formats a duration as `H:mm:ss`. A negative duration is shown as zero. */

@@ -12,7 +12,8 @@ describe('dateFormat', () => {
   it.each([
     ['2027-01-11', '2027-01-11', '11 Jan 2027'],
     ['2027-01-01', '2027-01-31', 'January 2027'],
-    ['2027-01-04', '2027-01-10', '4 Jan – 10 Jan 2027'],
+    ['2027-01-04', '2027-01-10', '4–10 Jan 2027'],
+    ['2027-01-29', '2027-02-04', '29 Jan – 4 Feb 2027'],
     ['2026-12-28', '2027-01-03', '28 Dec 2026 – 3 Jan 2027'],
   ])('formats the range %s to %s', (startDate, endDate, expected) => {
     expect(formatDateRange({ startDate, endDate }, 'en')).toBe(expected);

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.gap,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },

@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
     bottom: spacing.gutter,
     minHeight: 56,
     maxWidth: '90%',
+    paddingLeft: spacing.gutter,
     paddingRight: 20,
     borderRadius: radii.card,
     boxShadow: shadows.floating,

@@ -28,7 +28,7 @@ export function EmptyState({
   return (
     <View style={[styles.container, !compact && styles.spacious]}>
       <IconCircle icon={icon} tone={tone} size="large" />
-      <Text role="heading" variant="heading" align="center">
+      <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>
       {message ? (
@@ -36,7 +36,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
@@ -49,5 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xl,
   },
+  title: { maxWidth: '100%', fontSize: 20, lineHeight: 26 },
   message: { maxWidth: '100%' },
+  action: { minWidth: 160, maxWidth: '100%', marginTop: spacing.xs, paddingHorizontal: 20 },
 });

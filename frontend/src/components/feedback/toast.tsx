@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { radii, shadows, spacing, type Tone } from '../../theme';
+import { radii, shadows, spacing, TONE_COLORS, useAppTheme, type Tone } from '../../theme';
 import { Card } from '../display/Card';
 import { Text } from '../display/Text';
 import { Notice } from './Notice';
@@ -20,15 +20,31 @@ const TOAST_DURATIONS_MS: Record<ToastTone, number> = {
   error: 6000,
 };
 
+// A shadow is invisible in dark mode, so a border sets each toast apart from the card below it.
+function NoticeToast({ tone, message }: { tone: ToastTone; message: string }): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.toast, { borderColor: colors[TONE_COLORS[tone].foreground] }]}>
+      <Notice tone={tone} message={message} />
+    </View>
+  );
+}
+
+function ConfirmationToast({ message }: { message: string }): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Card variant="main" centered style={[styles.confirmation, { borderColor: colors.success }]}>
+      <SuccessMark />
+      <Text variant="title" align="center">
+        {message}
+      </Text>
+    </Card>
+  );
+}
+
 function createNoticeRenderer(tone: ToastTone): ToastConfig[string] {
   return function renderNotice({ isVisible, text1 = '' }: ToastConfigParams<unknown>) {
-    return (
-      isVisible && (
-        <View style={styles.toast}>
-          <Notice tone={tone} message={text1} />
-        </View>
-      )
-    );
+    return isVisible && <NoticeToast tone={tone} message={text1} />;
   };
 }
 
@@ -37,15 +53,7 @@ const toastConfig: ToastConfig = {
   info: createNoticeRenderer('info'),
   warning: createNoticeRenderer('warning'),
   error: createNoticeRenderer('error'),
-  confirmation: ({ isVisible, text1 }) =>
-    isVisible && (
-      <Card variant="main" centered style={styles.confirmation}>
-        <SuccessMark />
-        <Text variant="title" align="center">
-          {text1}
-        </Text>
-      </Card>
-    ),
+  confirmation: ({ isVisible, text1 = '' }) => isVisible && <ConfirmationToast message={text1} />,
 };
 
 export function ToastHost(): ReactNode {
@@ -68,7 +76,8 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.gutter,
-    borderRadius: radii.control,
+    borderWidth: 1,
+    borderRadius: radii.control + 1,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
     marginTop: 120,
     minWidth: 200,
     maxWidth: '80%',
+    borderWidth: 1,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },

@@ -15,8 +15,8 @@ interface AmountFieldProps<TValues extends FieldValues, TOutput>
   extends FieldProps<TValues, TOutput>, ReturnKeyProps {
   /** Adds a +/− button, because some keypads have no minus key. */
   signed?: boolean;
-  /** The text before the number. */
-  unit?: string;
+  /** Omits "SRD" before a number that is not money. */
+  hideCurrency?: boolean;
   autoFocus?: boolean;
   editable?: boolean;
 }
@@ -26,7 +26,7 @@ export function AmountField<TValues extends FieldValues, TOutput>({
   control,
   name,
   signed,
-  unit = 'SRD',
+  hideCurrency,
   ...inputProps
 }: AmountFieldProps<TValues, TOutput>): ReactNode {
   const { t } = useTranslation();
@@ -54,9 +54,11 @@ export function AmountField<TValues extends FieldValues, TOutput>({
       autoComplete="off"
       style={styles.input}
       prefix={
-        <Text aria-hidden color="onSurfaceVariant" style={styles.unit}>
-          {unit}
-        </Text>
+        !hideCurrency && (
+          <Text aria-hidden color="onSurfaceVariant" style={styles.currency}>
+            SRD
+          </Text>
+        )
       }
       suffix={
         signed && (
@@ -75,6 +77,6 @@ export function AmountField<TValues extends FieldValues, TOutput>({
 
 const styles = StyleSheet.create({
   input: { fontFamily: fontFamilies.bold, fontSize: 20 },
-  unit: { fontSize: 17 },
+  currency: { fontSize: 17 },
   signButton: { marginRight: spacing.xs },
 });

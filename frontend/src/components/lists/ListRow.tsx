@@ -6,14 +6,17 @@ import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
+const MAX_TITLE_LINES = 2;
+
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
   titleColor?: ColorRole;
-  maxTitleLines?: number;
   /** An `IconCircle`, `Avatar`, `DateColumn` or thumbnail. */
   leading?: ReactNode;
   value?: string;
+  /** Tells a screen reader what `value` is. */
+  valueLabel?: string;
   valueColor?: ColorRole;
   /** A status badge below the value. */
   badge?: ReactNode;
@@ -34,9 +37,9 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
-  maxTitleLines,
   leading,
   value,
+  valueLabel,
   valueColor,
   badge,
   trailing,
@@ -49,6 +52,7 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const isStacked = useWindowDimensions().fontScale > 1.3;
+  const hasFigures = Boolean(value || badge);
   const voidedColor = voided ? 'onSurfaceVariant' : undefined;
 
   const content = (
@@ -59,17 +63,22 @@ export function ListRow({
           <Text
             variant="title"
             color={voidedColor ?? titleColor}
-            numberOfLines={maxTitleLines}
+            numberOfLines={hasFigures && !isStacked ? MAX_TITLE_LINES : undefined}
             strikethrough={voided}
           >
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </View>
-        {value || badge ? (
+        {hasFigures ? (
           <View style={isStacked ? styles.stackedFigures : styles.figures}>
             {value ? (
-              <Text variant="title" color={voidedColor ?? valueColor} strikethrough={voided}>
+              <Text
+                aria-label={valueLabel && `${valueLabel} ${value}`}
+                variant="title"
+                color={voidedColor ?? valueColor}
+                strikethrough={voided}
+              >
                 {value}
               </Text>
             ) : null}
@@ -117,7 +126,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flex: 1, gap: spacing.xs },
   texts: { flex: 1 },
-  figures: { alignItems: 'flex-end', maxWidth: '58%' },
+  figures: { alignItems: 'flex-end', maxWidth: '64%' },
   stackedFigures: { alignItems: 'flex-start' },
   action: { justifyContent: 'center', maxWidth: '45%', paddingRight: spacing.gutter },
 });

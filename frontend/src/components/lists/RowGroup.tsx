@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { radii, shadows, spacing, useAppTheme } from '../../theme';
 import { Divider } from '../display/Divider';
 
+interface RowGroupProps extends PropsWithChildren {
+  /** Drops the card and cancels the rows' padding, so that they line up with a sheet's fields. */
+  inSheet?: boolean;
+}
+
 /** A card of rows with a divider between them. */
-export function RowGroup({ children }: PropsWithChildren): ReactNode {
+export function RowGroup({ inSheet, children }: RowGroupProps): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.group, { backgroundColor: colors.surface }]}>
+    <View style={inSheet ? styles.sheetGroup : [styles.group, { backgroundColor: colors.surface }]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
@@ -46,6 +51,7 @@ export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): Reac
 
 const styles = StyleSheet.create({
   group: { borderRadius: radii.card, boxShadow: shadows.card, overflow: 'hidden' },
+  sheetGroup: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.sm },
   row: { overflow: 'hidden' },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {

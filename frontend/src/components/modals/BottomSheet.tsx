@@ -1,16 +1,18 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useAppTheme } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
 import { Text } from '../display/Text';
 import { Overlay } from './Overlay';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
-  /** Stays visible below the scrolling content and above the keyboard. */
+  /** Stays visible below the scrolling content and above the keyboard, and replaces the close button. */
   footer?: ReactNode;
   onDismiss(): void;
 }
@@ -20,6 +22,7 @@ const SLIDE_DURATION_MS = 180;
 
 /** Open while mounted. */
 export function BottomSheet({ title, footer, onDismiss, children }: BottomSheetProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -51,9 +54,19 @@ export function BottomSheet({ title, footer, onDismiss, children }: BottomSheetP
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {!footer && (
+              <IconButton
+                icon="close"
+                label={t('common.actions.close')}
+                onPress={onDismiss}
+                style={styles.closeButton}
+              />
+            )}
+          </View>
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -70,5 +83,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: spacing.gap, padding: 20, paddingTop: spacing.lg, paddingBottom: spacing.gap },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  closeButton: { marginVertical: -spacing.gap, marginRight: -spacing.gap },
   footer: { gap: spacing.gap, paddingHorizontal: 20 },
 });

@@ -1,6 +1,6 @@
 export const cashBook = {
   title: 'Cash book',
-  inTill: 'In the till by the book',
+  inTill: 'In the till, per the cash book',
   sinceCount: 'Sales after the last count ({{time}}) are not included.',
   neverCounted: 'This till has not been counted yet.',
   record: 'Record cash',

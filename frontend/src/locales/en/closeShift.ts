@@ -64,7 +64,7 @@ export const closeShift = {
   longShift: {
     title: 'Longer than 16 hours',
     message:
-      'You clocked in {{time}}, which makes {{hours}}. If you stopped earlier, submit now and ask for a correction from History.',
+      'Your shift has been open since {{time}}, which is {{hours}}. If you stopped earlier, submit now and ask for a correction from History.',
     confirm: 'Submit anyway',
   },
 };

@@ -10,6 +10,6 @@ export const exportFiles = {
   timesheets: 'Timesheets',
   ownTimesheet: 'My timesheet',
   timesheetDescription: 'A PDF with your shifts and hours, ready to sign',
-  preparing: 'Making the file…',
+  preparing: 'Preparing the file…',
   downloading: 'Downloading… {{kilobytes}} kB',
 };

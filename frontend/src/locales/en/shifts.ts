@@ -61,7 +61,6 @@ export const shifts = {
   adjustmentForm: {
     title: 'Add adjustment',
     type: 'What to adjust',
-    hoursUnit: 'h',
     hints: {
       cash: 'Use plus for a shortage and minus for cash over.',
       commission: 'Now {{value}}. Enter what to add or take off.',
@@ -96,7 +95,7 @@ export const shifts = {
       commission: 'Commission',
       hours: 'Hours',
     },
-    rightAmount: 'Right amount',
+    rightAmount: 'Correct amount',
     currentAmount: 'The shift shows {{value}}.',
     startTime: 'Started at',
     endTime: 'Stopped at',
@@ -109,7 +108,7 @@ export const shifts = {
     result: 'From {{from}} to {{to}}',
     cashResult: 'Difference from {{from}} to {{to}}',
     askedAt: 'Asked {{time}}',
-    rejectionReason: 'Why not: {{reason}}',
+    rejectionReason: 'Reason for rejecting: {{reason}}',
     approve: 'Approve',
     approveTitle: 'Approve correction',
     approved: 'Correction approved',

@@ -8,6 +8,7 @@ export const staff = {
   noShop: 'No shop',
   search: 'Search by name or e-mail',
   resend: 'Resend',
+  resendTo: 'Resend the invite to {{name}}',
   inviteSent: 'Invite sent to {{email}}',
   saved: '{{name}} saved',
   emptyTitle: 'Invite staff',

@@ -27,7 +27,7 @@ export const auth: typeof english = {
     submit: 'Bedrijf aanmaken',
     inviteTitle: 'Werkt u in een winkel?',
     inviteMessage: 'Vraag de eigenaar om {{email}} uit te nodigen',
-    checkInvite: 'Check',
+    checkInvite: 'Controleer',
     noInvite: 'Er is nog geen uitnodiging voor dit adres.',
   },
   offlineTitle: 'Maak verbinding met internet om uw account te laden',

@@ -5,7 +5,7 @@ export const closeShift: typeof english = {
   progress: 'Stap {{number}} van {{total}} · {{name}}',
   steps: {
     float: 'Beginkas',
-    figures: 'Bedragen van de staat',
+    figures: 'Commissie en saldo',
     count: 'Kas tellen',
     photo: 'Foto van de commissiestaat',
     summary: 'Controleren en versturen',
@@ -42,7 +42,7 @@ export const closeShift: typeof english = {
   },
   photo: {
     title: 'Commissiestaat',
-    hint: 'Maak een foto van de staat om verder te gaan.',
+    hint: 'Maak een foto om verder te gaan.',
     refusedHint: 'Sta de camera toe en maak een foto om verder te gaan.',
     refusedMessage:
       'Om uw shift af te sluiten is een foto van de commissiestaat nodig. Uw telling is bewaard.',
@@ -69,7 +69,7 @@ export const closeShift: typeof english = {
   longShift: {
     title: 'Langer dan 16 uur',
     message:
-      'U heeft {{time}} ingeklokt, dat is {{hours}}. Bent u eerder gestopt? Verstuur dan nu en vraag een correctie aan bij Mijn shifts.',
+      'Uw shift loopt sinds {{time}}, dat is {{hours}}. Bent u eerder gestopt? Verstuur dan nu en vraag een correctie aan bij Mijn shifts.',
     confirm: 'Toch versturen',
   },
 };

@@ -19,7 +19,7 @@ export const dashboard: typeof english = {
     flagged: '{{count}} nakijken',
     openFlagged: '{{count}} nakijken bij {{shop}}',
     allGood: 'Kas klopt',
-    addStartingCash: 'Beginkas invullen',
+    addStartingCash: 'Startgeld toevoegen',
     openShifts: 'Open shifts',
     closedShifts: 'Afgesloten',
   },
@@ -38,6 +38,7 @@ export const dashboard: typeof english = {
   },
   inviteStaff: {
     title: 'Personeel uitnodigen',
-    message: 'Zij klokken in en tellen de kas op hun eigen telefoon. U ziet het hier meteen.',
+    message:
+      'Uw medewerkers klokken in en tellen de kas op hun eigen telefoon. U ziet het hier meteen.',
   },
 };

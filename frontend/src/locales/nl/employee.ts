@@ -47,7 +47,7 @@ export const employee: typeof english = {
   },
   cashMovement: {
     title: 'Geld in of uit de kas',
-    subtitle: 'Storting, wisselgeld, uit de kas betaald',
+    subtitle: 'Storting, wisselgeld of betaling',
   },
   corrections: {
     open: 'Correctie wacht op antwoord',
@@ -59,7 +59,7 @@ export const employee: typeof english = {
     total: '{{hours}} uur',
     shiftCount_one: '1 shift',
     shiftCount_other: '{{count}} shifts',
-    timesheetHint: 'Tik op een periode voor de urenstaat als pdf.',
+    timesheetHint: 'Tik op een periode voor de urenstaat als PDF.',
     unavailable: 'Uw uren konden niet worden geladen.',
   },
   history: {

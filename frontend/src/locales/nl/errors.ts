@@ -27,7 +27,7 @@ export const errors: typeof english = {
   not_a_jpeg: 'De foto kon niet worden gelezen. Maak de foto opnieuw.',
   validation_error:
     'De server heeft de invoer niet aangenomen. Controleer die en probeer het opnieuw.',
-  shop_not_assigned: 'U bent niet ingedeeld bij deze winkel. Vraag het de eigenaar of een manager.',
+  shop_not_assigned: 'U bent niet aan deze winkel gekoppeld. Vraag het de eigenaar of een manager.',
   shop_inactive: 'Deze winkel is niet meer actief.',
   shift_too_long:
     'Deze shift duurt langer dan 24 uur. De eigenaar of een manager moet hem afsluiten.',

@@ -21,7 +21,7 @@ export const expenses: typeof english = {
     restored: 'Dit had u eerder ingevuld. Het is nog niet opgeslagen.',
     editNeedsConnection:
       'Voor het opslaan van een wijziging is internet nodig. Uw invoer blijft staan.',
-    tillHint: 'Gaat van de volgende beginkas af',
+    tillHint: 'Verlaagt de volgende beginkas',
     tillTime: 'Wanneer ging het geld uit de kas?',
     receiptOptional: 'Niet verplicht',
     addReceipt: 'Foto van de bon toevoegen',

@@ -5,7 +5,7 @@ export const exportFiles: typeof english = {
   description: 'Werkmap, foto’s en urenstaten',
   bookkeeping: 'Voor de boekhouder',
   workbook: 'Werkmap (Excel)',
-  workbookDescription: 'Totalen, shifts, uitgaven, kasmutaties en uren',
+  workbookDescription: 'Totalen, shifts, uitgaven, kasboekingen en uren',
   photos: 'Foto’s (ZIP)',
   photosDescription: 'Commissiestaten en bonnen. Groot: gebruik wifi.',
   timesheet: 'Urenstaat',

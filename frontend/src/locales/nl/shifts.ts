@@ -26,7 +26,7 @@ export const shifts: typeof english = {
     reviewedAt: 'Gecontroleerd {{time}}',
     clockInReceivedAt: 'Inkloktijd ontvangen {{time}}',
     closeReceivedAt: 'Telling ontvangen {{time}}',
-    markReviewed: 'Gecontroleerd',
+    markReviewed: 'Afvinken',
     markedReviewed: 'De shift is gecontroleerd',
     ownShift: 'De eigenaar of een andere manager behandelt uw eigen shifts.',
   },
@@ -46,7 +46,7 @@ export const shifts: typeof english = {
     adjusted_outside_tolerance:
       'Bij het tellen klopte de kas, maar na correctie is het verschil groter dan toegestaan.',
     follows_uncounted_shift:
-      'De shift hiervoor is niet geteld. De ontvangsten daarvan kunnen hier als geld over te zien zijn.',
+      'De shift hiervoor is niet geteld. De ontvangsten daarvan kunnen hier als overschot te zien zijn.',
   },
   adjustments: {
     title: 'Correcties',
@@ -63,9 +63,8 @@ export const shifts: typeof english = {
   adjustmentForm: {
     title: 'Correctie maken',
     type: 'Wat wilt u corrigeren?',
-    hoursUnit: 'uur',
     hints: {
-      cash: 'Gebruik plus bij een tekort en min bij geld over.',
+      cash: 'Gebruik plus bij een tekort en min bij een overschot.',
       commission: 'Nu {{value}}. Vul in wat erbij komt of eraf gaat.',
       hours: 'Nu {{value}}. Een half uur is 0,50.',
     },
@@ -84,7 +83,7 @@ export const shifts: typeof english = {
     title: 'Afsluiten zonder telling',
     submit: 'Afsluiten',
     message:
-      '{{name}} heeft {{time}} ingeklokt. Vul in wanneer de shift eindigde. De uren tellen mee; de kas blijft ongeteld.',
+      '{{name}} is ingeklokt sinds {{time}}. Vul in wanneer de shift eindigde. De uren tellen mee; de kas blijft ongeteld.',
     beforeClockIn: 'Kies een tijd na het inklokken.',
     inFuture: 'Deze tijd ligt in de toekomst.',
     saved: 'Shift afgesloten zonder telling',
@@ -111,7 +110,7 @@ export const shifts: typeof english = {
     result: 'Van {{from}} naar {{to}}',
     cashResult: 'Kasverschil van {{from}} naar {{to}}',
     askedAt: 'Gevraagd {{time}}',
-    rejectionReason: 'Waarom niet: {{reason}}',
+    rejectionReason: 'Reden van afwijzing: {{reason}}',
     approve: 'Goedkeuren',
     approveTitle: 'Correctie goedkeuren',
     approved: 'Correctie goedgekeurd',

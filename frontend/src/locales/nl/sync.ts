@@ -3,7 +3,7 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   title: 'Nog te versturen',
   banner: {
-    offline_zero: 'Geen internet. Uw werk blijft op deze telefoon bewaard.',
+    offline_zero: 'Geen internet. Uw werk blijft bewaard.',
     offline_one: 'Geen internet. 1 item is op deze telefoon bewaard.',
     offline_other: 'Geen internet. {{count}} items zijn op deze telefoon bewaard.',
     unreachable_zero: 'De server antwoordt niet. Uw werk blijft op deze telefoon bewaard.',
@@ -24,7 +24,7 @@ export const sync: typeof english = {
   intro:
     'Dit is op deze telefoon bewaard en wordt vanzelf verstuurd zodra de server bereikbaar is.',
   emptyTitle: 'Alles is verstuurd',
-  emptyMessage: 'Wat u zonder internet doet, wacht hier tot de server het heeft.',
+  emptyMessage: 'Wat u zonder internet doet, wacht hier tot het is verstuurd.',
   sendNow: 'Nu versturen',
   sending: 'Wordt verstuurd…',
   uploading: 'Foto versturen, {{percentage}}%',

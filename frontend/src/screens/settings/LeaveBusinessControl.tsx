@@ -27,12 +27,7 @@ export function LeaveBusinessControl(): ReactNode {
 
   return (
     <>
-      <Button
-        variant="text"
-        destructive
-        label={t('settings.leave.action')}
-        onPress={requestLeave}
-      />
+      <Button variant="text" label={t('settings.leave.action')} onPress={requestLeave} />
       {isDialogOpen && (
         <ConfirmDialog
           title={t('settings.leave.title', { name })}

@@ -86,7 +86,7 @@ export function AdjustmentSheet({ shift, onDismiss }: AdjustmentSheetProps): Rea
         control={control}
         name="change"
         label={t(type === 'hours' ? 'common.figures.hours' : 'common.fields.amount')}
-        unit={type === 'hours' ? t('shifts.adjustmentForm.hoursUnit') : undefined}
+        hideCurrency={type === 'hours'}
         helperText={t(`shifts.adjustmentForm.hints.${type}`, {
           value: formatValue(type, currentValue),
         })}

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SwitchRow, type FieldProps } from '../../components';
-import { spacing } from '../../theme';
+import { RowGroup, SwitchRow, type FieldProps } from '../../components';
 
 type AffectsTillSwitchProps<TValues extends FieldValues, TOutput> = Pick<
   FieldProps<TValues, TOutput>,
@@ -17,17 +15,12 @@ export function AffectsTillSwitch<TValues extends FieldValues, TOutput>({
 }: AffectsTillSwitchProps<TValues, TOutput>): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.container}>
+    <RowGroup inSheet>
       <SwitchRow
         {...fieldProps}
         label={t(`shifts.adjustmentForm.${isDecrease ? 'missingFromTill' : 'affectsTill'}`)}
         helperText={t('shifts.adjustmentForm.affectsTillHint')}
       />
-    </View>
+    </RowGroup>
   );
 }
-
-/** Cancels the row's padding, so that its text lines up with the sheet's fields. */
-const styles = StyleSheet.create({
-  container: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.sm },
-});

@@ -40,7 +40,6 @@ export function EntryActions({
         )}
         <Button
           variant="text"
-          destructive
           icon="trash-can-outline"
           label={t('common.actions.discard')}
           onPress={() => setIsDialogOpen(true)}

@@ -114,7 +114,7 @@ describe('AuditLogScreen', () => {
     const { api } = await renderLog([]);
     await pressButton('Person: Everyone');
     await selectOption('Carmen');
-    await pressButton('Kind: All kinds');
+    await pressButton('Type: All types');
     await selectOption('Expenses');
     await waitFor(() =>
       expect(api.getRequests('listAuditEntries').at(-1)?.query).toEqual({

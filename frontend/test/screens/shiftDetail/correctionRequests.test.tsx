@@ -33,7 +33,7 @@ describe('requesting', () => {
   ])('sends the change for %s=%s', async (subject, amount, expectedFields) => {
     const getBodies = await openRequestForm();
     await selectOption(subject);
-    await fillField('Right amount', amount);
+    await fillField('Correct amount', amount);
     await submitRequest();
     expect(getBodies()).toMatchObject([{ ...expectedFields, reason: 'Typed it wrong' }]);
   });
@@ -50,7 +50,7 @@ describe('requesting', () => {
 
   it('rejects the value that the shift already has', async () => {
     const getBodies = await openRequestForm();
-    await fillField('Right amount', '2400');
+    await fillField('Correct amount', '2400');
     await pressButton('Send request');
     expect(await screen.findByText('This is what the shift already shows.')).toBeOnTheScreen();
     expect(getBodies()).toEqual([]);
@@ -67,7 +67,7 @@ describe('requesting', () => {
       rejection_reason: 'It was empty',
     });
     await renderShiftDetail(buildFlaggedShift({ correction_requests: [request] }), 'employee');
-    expect(screen.getByText('Why not: It was empty')).toBeOnTheScreen();
+    expect(screen.getByText('Reason for rejecting: It was empty')).toBeOnTheScreen();
   });
 });
 

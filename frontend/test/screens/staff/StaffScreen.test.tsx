@@ -53,7 +53,7 @@ it('resends an invite', async () => {
   const { api } = await renderStaff();
   api.respond('resendInvite', undefined);
 
-  await pressButton('Resend');
+  await pressButton(/^Resend the invite to/);
 
   await screen.findByText(/^Invite sent to/);
   expect(api.getRequests('resendInvite')[0]?.path).toEqual({ member_id: 'm5' });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, IconCircle, Text, Touchable, type IconName } from '../../../components';
+import { Column, Icon, IconCircle, Row, Text, Touchable, type IconName } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useMe';
 import type { AuditEntryResponse, Entity } from '../../../services/api';
@@ -70,7 +70,12 @@ export function AuditEntryRow({ entry, isOnRecord, onPress }: AuditEntryRowProps
         tone={entry.action === 'void' ? 'neutral' : 'info'}
       />
       <Column fill>
-        <Text variant="title">{title}</Text>
+        <Row align="flex-start">
+          <Column fill>
+            <Text variant="title">{title}</Text>
+          </Column>
+          {onPress && <Icon name="chevron-right" />}
+        </Row>
         {!isOnRecord && (
           <Text variant="label" numberOfLines={3}>
             {subject}
@@ -85,7 +90,6 @@ export function AuditEntryRow({ entry, isOnRecord, onPress }: AuditEntryRowProps
           </View>
         )}
       </Column>
-      {onPress && <Icon name="chevron-right" />}
     </>
   );
   return onPress ? (

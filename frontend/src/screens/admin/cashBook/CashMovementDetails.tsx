@@ -89,7 +89,6 @@ export function CashMovementDetails({
       {isVoidable && voidPermission === 'allowed' && (
         <Button
           variant="outlined"
-          destructive
           icon="cancel"
           label={t('common.actions.void')}
           disabled={confirmMovement.isPending}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow, RowGroup, SyncBadge } from '../../../components';
+import { truncateName } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OpenShift } from '../../../services/sync/openShift';
 
@@ -11,7 +12,7 @@ export function MyShiftCard({ openShift }: { openShift: OpenShift | null }): Rea
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const subtitle = openShift
-    ? `${openShift.shopName} · ${t('shifts.since', { time: formatDateTime(openShift.clockInAt) })}`
+    ? `${truncateName(openShift.shopName)} · ${t('shifts.since', { time: formatDateTime(openShift.clockInAt) })}`
     : t('dashboard.myShift.clockIn');
   return (
     <RowGroup>

@@ -30,9 +30,9 @@ export function ExpenseActions({ expense, onRepeat, onVoid }: ExpenseActionsProp
         />
         {!expense.voided && voidPermission === 'allowed' && (
           <ListRow
-            leading={<IconCircle icon="cancel" tone="error" />}
+            leading={<IconCircle icon="cancel" />}
             title={t('common.actions.void')}
-            titleColor="error"
+            chevron
             onPress={onVoid}
           />
         )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, IconCircle, SyncBadge } from '../../../components';
+import { truncateName } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import { CATEGORY_ICONS } from './categoryIcons';
 import type { ExpenseListItem } from './useExpenseList';
@@ -19,7 +20,7 @@ export function ExpenseRow({ expense, shopName, onPress }: ExpenseRowProps): Rea
   const isVoided = 'voided' in expense && expense.voided;
   const details = [
     expense.note && category,
-    shopName,
+    shopName && truncateName(shopName),
     expense.paid_from_till && t('expenses.fromTill'),
   ];
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow, type IconName } from '../../../components';
+import { truncateName } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ReviewItem, ReviewReason } from '../../../services/api';
 import { useReviewTexts } from './useReviewTexts';
@@ -34,7 +35,11 @@ export function ReviewItemRow({ item, canResolve, onPress }: ReviewItemRowProps)
   const isDiscrepancy = item.reason_code === 'flagged';
   const subtitleLines = [
     formatDetail(item),
-    [item.member_name, item.shop_name, formatTime(item.occurred_at)].join(' · '),
+    [
+      truncateName(item.member_name),
+      truncateName(item.shop_name),
+      formatTime(item.occurred_at),
+    ].join(' · '),
     !canResolve && t('review.ownItem'),
   ];
   return (

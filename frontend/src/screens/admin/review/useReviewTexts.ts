@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { parseChange } from '../../../domain/adjustments';
 import { parseDecimal } from '../../../domain/money';
-import { preventLineBreaks } from '../../../domain/text';
+import { preventLineBreaks, truncateName } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ReviewItem } from '../../../services/api';
 import { useAdjustmentFormat } from '../../shiftDetail/useAdjustmentFormat';
@@ -57,7 +57,7 @@ export function useReviewTexts(): ReviewTexts {
     formatDetail,
     formatSummary(item) {
       const [firstName] = item.member_name.split(' ');
-      return [firstName, item.shop_name, formatReason(item)].join(' · ');
+      return [firstName, truncateName(item.shop_name), formatReason(item)].join(' · ');
     },
   };
 }

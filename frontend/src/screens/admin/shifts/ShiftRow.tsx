@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow, ShiftStatusBadge } from '../../../components';
 import { getDifferenceColor, getShiftDisplayStatus } from '../../../domain/shiftStatus';
+import { truncateName } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ShiftResponse } from '../../../services/api';
 
@@ -16,9 +17,10 @@ export function ShiftRow({ shift, onPress }: { shift: ShiftResponse; onPress(): 
   return (
     <ListRow
       title={shift.member_name}
-      subtitle={`${shift.shop_name} · ${duration}`}
+      subtitle={`${truncateName(shift.shop_name)} · ${duration}`}
       leading={<Avatar name={shift.member_name} />}
       value={difference ? formatAmount(difference, { signed: true }) : undefined}
+      valueLabel={t('common.figures.difference')}
       valueColor={getDifferenceColor(shift)}
       badge={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
       onPress={onPress}

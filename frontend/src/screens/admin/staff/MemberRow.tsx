@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, IconCircle, LinkButton, ListRow, showToast } from '../../../components';
 import { getMemberPermissions } from '../../../domain/memberPermissions';
+import { truncateName } from '../../../domain/text';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useMe';
@@ -31,7 +32,13 @@ function ResendInviteButton({ member }: { member: MemberResponse }): ReactNode {
     );
   }
 
-  return <LinkButton label={t('staff.resend')} onPress={sendInvite} />;
+  return (
+    <LinkButton
+      label={t('staff.resend')}
+      accessibilityLabel={t('staff.resendTo', { name: member.display_name })}
+      onPress={sendInvite}
+    />
+  );
 }
 
 export function MemberRow({ member, onOpen }: MemberRowProps): ReactNode {
@@ -42,7 +49,7 @@ export function MemberRow({ member, onOpen }: MemberRowProps): ReactNode {
   const wage = formatAmount(member.hourly_wage_srd);
   const shopNames = session.shops
     .filter((shop) => member.shop_ids.includes(shop.id))
-    .map((shop) => shop.name)
+    .map((shop) => truncateName(shop.name))
     .join(', ');
   const shopLabel = member.role === 'owner' ? t('common.allShops') : shopNames || t('staff.noShop');
   const subtitle = `${t(`common.roles.${member.role}`)} · ${shopLabel}`;
@@ -66,6 +73,7 @@ export function MemberRow({ member, onOpen }: MemberRowProps): ReactNode {
       title={member.display_name}
       subtitle={subtitle}
       value={isActive ? wage : undefined}
+      valueLabel={t('common.figures.hourlyWage')}
       onPress={onPress}
     />
   );

@@ -52,12 +52,7 @@ export function MemberStatusButton({ member, onChanged }: MemberStatusButtonProp
 
   return (
     <>
-      <Button
-        variant="text"
-        destructive={isDestructive}
-        label={t(`staff.${change}.action`)}
-        onPress={openDialog}
-      />
+      <Button variant="text" label={t(`staff.${change}.action`)} onPress={openDialog} />
       {pendingChange && (
         <ConfirmDialog
           title={t(`staff.${change}.title`, { name })}

@@ -57,7 +57,7 @@ export function ShopSheet({ shop, onDismiss }: ShopSheetProps): ReactNode {
         onDone={submission.onSubmit}
       />
       {shop && (
-        <RowGroup>
+        <RowGroup inSheet>
           <SwitchRow
             control={form.control}
             name="active"

@@ -9,8 +9,6 @@ import type { CorrectionRequestResponse } from '../../../services/api';
 import { CorrectionNotice } from '../CorrectionNotice';
 import type { HistoryEntry } from './historyEntries';
 
-const MAX_TITLE_LINES = 2;
-
 interface HistoryRowProps {
   entry: HistoryEntry;
   correctionRequest?: CorrectionRequestResponse;
@@ -39,11 +37,11 @@ export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): React
       <ListRow
         leading={<DateColumn date={clockInAt} />}
         title={operation.shopName}
-        maxTitleLines={MAX_TITLE_LINES}
         subtitle={formatDuration(close?.request.clock_out_at, close?.totals.hoursHundredths)}
         value={
           hasDifference ? formatAmount(close.totals.differenceCents, { signed: true }) : undefined
         }
+        valueLabel={t('sync.provisionalDifference')}
         badge={<SyncBadge status={operation.status} />}
         onPress={() => navigation.navigate('SyncQueue')}
       />
@@ -58,9 +56,9 @@ export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): React
       <ListRow
         leading={<DateColumn date={clockInAt} />}
         title={shift.shop_name}
-        maxTitleLines={MAX_TITLE_LINES}
         subtitle={formatDuration(shift.clock_out_at, shift.adjusted_hours)}
         value={difference ? formatAmount(difference, { signed: true }) : undefined}
+        valueLabel={t('common.figures.difference')}
         valueColor={getDifferenceColor(shift)}
         badge={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
         onPress={openDetail}

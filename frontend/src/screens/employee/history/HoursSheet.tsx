@@ -31,7 +31,7 @@ export function HoursSheet({ hours, onSelectRange, onDismiss }: HoursSheetProps)
         onChange={setPeriod}
       />
       <Text variant="caption">{t('employee.hours.timesheetHint')}</Text>
-      <RowGroup>
+      <RowGroup inSheet>
         {[...startDates].map((startDate) => {
           const range = getPeriodRange(period, startDate);
           const { shiftCount, hoursHundredths } = hours.getTotal(period, startDate);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyFigure } from '../../../components';
 import { formatElapsedTime } from '../../../domain/dateFormat';
 import { getIsoDate, getTimeOfDay } from '../../../domain/periods';
+import { truncateName } from '../../../domain/text';
 import { useClock } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
@@ -35,7 +36,7 @@ export function ElapsedClock({ openShift }: { openShift: OpenShift }): ReactNode
       centered
       variant="clock"
       color="onAppBar"
-      label={t('employee.atWork', { shopName })}
+      label={t('employee.atWork', { shopName: truncateName(shopName) })}
       value={formatElapsedTime(nowMs - Date.parse(clockInAt))}
       caption={t('employee.since', {
         time: isSameDay ? formatTime(clockInAt) : formatDateTime(clockInAt),
