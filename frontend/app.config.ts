@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -15,6 +16,23 @@ function isHttpsUrl(url: string): boolean {
   return URL.canParse(url) && new URL(url).protocol === 'https:';
 }
 
+/** Android 8 and older permit cleartext by default. The debug manifest overrides this. */
+function withoutCleartextTraffic(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$['android:usesCleartextTraffic'] = 'false';
+    return mod;
+  });
+}
+
+/** expo-notifications always adds this entitlement, which a local notification does not need. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
 export default function createConfig(): ExpoConfig {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   const usesHttps = isHttpsUrl(apiUrl);
@@ -23,7 +41,7 @@ export default function createConfig(): ExpoConfig {
     throw new Error(`EXPO_PUBLIC_API_URL="${apiUrl}" must be an https URL in a release build`);
   }
 
-  return {
+  const config: ExpoConfig = {
     name: 'Kasklaar',
     slug: 'kasklaar',
     version,
@@ -49,7 +67,6 @@ export default function createConfig(): ExpoConfig {
         },
       },
     },
-    // Android refuses cleartext traffic by default; only the debug manifest permits it.
     android: {
       package: APP_IDENTIFIER,
       versionCode: 1,
@@ -61,10 +78,15 @@ export default function createConfig(): ExpoConfig {
         backgroundColor: BRAND_COLOR,
       },
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.RECORD_AUDIO',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
         'android.permission.WRITE_EXTERNAL_STORAGE',
+        'com.google.android.c2dm.permission.RECEIVE',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],
     },
     plugins: [
@@ -91,4 +113,5 @@ export default function createConfig(): ExpoConfig {
       ],
     ],
   };
+  return withoutPushEntitlement(withoutCleartextTraffic(config));
 }

@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
 import createConfig from '../app.config';
 
 function setEnvironment(nodeEnv: string, apiUrl: string | undefined): void {
@@ -30,5 +33,29 @@ describe('app config', () => {
   it('accepts an http address in development', () => {
     setEnvironment('development', 'http://localhost:8000');
     expect(createConfig).not.toThrow();
+  });
+});
+
+describe('the generated native projects', () => {
+  const { android, ios } = JSON.parse(
+    execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+      {
+        cwd: path.join(__dirname, '..'),
+        env: { ...process.env, EXPO_OFFLINE: '1' },
+        encoding: 'utf8',
+      },
+    ),
+  )._internal.modResults;
+
+  it('allow no cleartext traffic on Android', () => {
+    expect(android.manifest.manifest.application[0].$['android:usesCleartextTraffic']).toBe(
+      'false',
+    );
+  });
+
+  it('ask for no iOS entitlement', () => {
+    expect(ios.entitlements).toEqual({});
   });
 });
