@@ -31,6 +31,7 @@ export const browserAdapters: Adapters = {
   shareSheet,
   haptics: { playSuccess() {}, playWarning() {}, playSelection() {} },
   DateTimePicker,
+  setNativeAppearance() {},
   async openSystemSettings() {
     deviceLog.systemSettingsOpenCount += 1;
   },

@@ -1,7 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useAuth } from '../contexts/AuthContext';
+import { classifyError, invalidateEntities } from '../services/api';
 import { describeExportFile, type ExportRequest } from '../services/api/exportFiles';
 import type { FileDownload } from '../services/device/adapters';
 import { useFormat } from './useFormat';
@@ -24,6 +26,7 @@ export interface FileExport {
 export function useFileExport(request: ExportRequest): FileExport {
   const { shareSheet } = useAdapters();
   const { session } = useAuth();
+  const queryClient = useQueryClient();
   const { language } = useFormat();
   const [state, setState] = useState<FileExportState>({ status: 'idle' });
   const abortController = useRef<AbortController>(null);
@@ -46,6 +49,9 @@ export function useFileExport(request: ExportRequest): FileExport {
       setStateUnlessAborted({ status: 'idle' });
     } catch (error) {
       setStateUnlessAborted({ status: 'failed', error });
+      // A download bypasses the HTTP client, so GET /me has to discover the lost access.
+      const { status } = classifyError(error);
+      if (status === 401 || status === 403) void invalidateEntities(queryClient, ['member']);
     }
   }
 

@@ -35,6 +35,9 @@ type Access = 'signedOut' | 'loading' | 'noMembership' | 'employee' | 'admin';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** iOS 26 swipes back from anywhere, which would interrupt a count or the panning of a photo. */
+const WITHOUT_SWIPE_BACK = { gestureEnabled: false };
+
 function useAccess(): Access {
   const { session } = useAuth();
   const { data: me } = useMe();
@@ -78,10 +81,18 @@ function RootStack({ access }: { access: Access }): ReactNode {
       )}
       {(access === 'employee' || access === 'admin') && (
         <Stack.Group>
-          <Stack.Screen name="CloseShift" component={CloseShiftScreen} />
+          <Stack.Screen
+            name="CloseShift"
+            component={CloseShiftScreen}
+            options={WITHOUT_SWIPE_BACK}
+          />
           <Stack.Screen name="Exports" component={ExportsScreen} />
           <Stack.Screen name="ShiftDetail" component={ShiftDetailScreen} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={WITHOUT_SWIPE_BACK}
+          />
           <Stack.Screen name="CashMovementForm" component={CashMovementFormScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>

@@ -104,3 +104,15 @@ it('reports a dropped connection as offline', async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(await outcome).toBe('offline');
 });
+
+it('waits two minutes for a photo that the socket buffer took at once', async () => {
+  const { outcome, emit } = await startUpload();
+  const onOutcome = jest.fn();
+  void outcome.then(onOutcome);
+  emit('didSendNetworkData', 300_000, 300_000);
+
+  await jest.advanceTimersByTimeAsync(119_000);
+  expect(onOutcome).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(onOutcome).toHaveBeenCalledWith('timeout');
+});

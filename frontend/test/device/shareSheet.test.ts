@@ -45,3 +45,21 @@ it.each([
   await expect(shareSheet.downloadAndShareFile(DOWNLOAD)).rejects.toMatchObject({ status });
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+it('keeps the file of an export that is still running when another starts', async () => {
+  const firstFile = new File(Paths.cache, 'exports', DOWNLOAD.fileName);
+  downloadAsync.mockImplementationOnce(async () => firstFile.create());
+  await Promise.all([
+    shareSheet.downloadAndShareFile(DOWNLOAD),
+    shareSheet.downloadAndShareFile({ ...DOWNLOAD, fileName: 'other.pdf' }),
+  ]);
+  expect(firstFile.exists).toBe(true);
+});
+
+it('deletes the file of a finished export when the next starts', async () => {
+  const firstFile = new File(Paths.cache, 'exports', DOWNLOAD.fileName);
+  downloadAsync.mockImplementationOnce(async () => firstFile.create());
+  await shareSheet.downloadAndShareFile(DOWNLOAD);
+  await shareSheet.downloadAndShareFile({ ...DOWNLOAD, fileName: 'other.pdf' });
+  expect(firstFile.exists).toBe(false);
+});

@@ -60,6 +60,7 @@ export function createInMemoryAdapters() {
     haptics: { playSuccess: jest.fn(), playWarning: jest.fn(), playSelection: jest.fn() },
     // Drive it with fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date).
     DateTimePicker: (props: object) => <View testID="date-time-picker" {...props} />,
+    setNativeAppearance: jest.fn(),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
   };
   return adapters satisfies Adapters;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { RefreshControl, StyleSheet, type RefreshControlProps } from 'react-native';
 
 import { useAppTheme, type ColorRole } from '../../theme';
 
@@ -24,6 +24,10 @@ export function usePullToRefresh(
       tintColor={colors[tintColor]}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
+      style={styles.control}
     />
   );
 }
+
+// iOS draws the spinner behind the content, where the curved header would cover it.
+const styles = StyleSheet.create({ control: { zIndex: 1 } });

@@ -9,6 +9,7 @@ import { radii, spacing, useAppTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../display/Text';
 import { Overlay } from './Overlay';
+import { useRevealFocusedField } from './useRevealFocusedField';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -27,6 +28,7 @@ export function BottomSheet({ title, footer, onDismiss, children }: BottomSheetP
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { scrollViewProps, contentProps } = useRevealFocusedField(keyboardHeight > 0);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -52,22 +54,24 @@ export function BottomSheet({ title, footer, onDismiss, children }: BottomSheetP
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          {...scrollViewProps}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            {!footer && (
-              <IconButton
-                icon="close"
-                label={t('common.actions.close')}
-                onPress={onDismiss}
-                style={styles.closeButton}
-              />
-            )}
+          <View style={styles.content} {...contentProps}>
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              {!footer && (
+                <IconButton
+                  icon="close"
+                  label={t('common.actions.close')}
+                  onPress={onDismiss}
+                  style={styles.closeButton}
+                />
+              )}
+            </View>
+            {children}
           </View>
-          {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>

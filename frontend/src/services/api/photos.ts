@@ -16,7 +16,13 @@ export type PhotoUploadOptions = {
   onProgress?(fraction: number): void;
 };
 
-/** Returns the server's `photo_id`. Times out after 15 s without upload progress. */
+/**
+ * Progress counts the bytes written to the socket, whose buffer can hold a whole photo. This
+ * allows for 320 KB to leave that buffer at 25 kbit/s.
+ */
+const BUFFERED_UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Returns the server's `photo_id`. Times out after 15 s without progress while bytes remain. */
 export async function uploadStoredPhoto(options: PhotoUploadOptions): Promise<string> {
   const { photoStore, fileName, clientId, token, onProgress } = options;
   // React Native reports a missing file as a network error, which would be retried forever.
@@ -26,8 +32,9 @@ export async function uploadStoredPhoto(options: PhotoUploadOptions): Promise<st
   formData.append('client_id', clientId);
   await photoStore.appendPhotoPart(formData, 'file', fileName);
 
+  let timeoutMs = REQUEST_TIMEOUT_MS;
   const abortController = new AbortController();
-  const startTimer = () => setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  const startTimer = () => setTimeout(() => abortController.abort(), timeoutMs);
   let timer = startTimer();
 
   try {
@@ -40,6 +47,7 @@ export async function uploadStoredPhoto(options: PhotoUploadOptions): Promise<st
       timeout: 0,
       signal: abortController.signal,
       onUploadProgress({ progress }) {
+        if (progress === 1) timeoutMs = BUFFERED_UPLOAD_TIMEOUT_MS;
         clearTimeout(timer);
         timer = startTimer();
         if (progress !== undefined) onProgress?.(progress);
@@ -49,7 +57,7 @@ export async function uploadStoredPhoto(options: PhotoUploadOptions): Promise<st
   } catch (error) {
     if (!abortController.signal.aborted) throw error;
     reportServerReachable(false);
-    const message = `Upload of fileName=${fileName} made no progress for ${REQUEST_TIMEOUT_MS} ms`;
+    const message = `Upload of fileName=${fileName} made no progress for ${timeoutMs} ms`;
     throw new AxiosError(message, AxiosError.ETIMEDOUT);
   } finally {
     clearTimeout(timer);

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '../preferences';
+
 export type TokenStore = {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
@@ -86,4 +88,6 @@ export type Adapters = {
   haptics: Haptics;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   openSystemSettings(): Promise<void>;
+  /** Applies the setting to native dialogs, the keyboard and Android's navigation bar. */
+  setNativeAppearance(appearance: Appearance): void;
 };

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { Adapters } from './adapters';
 import { DateTimePicker } from './DateTimePicker';
@@ -16,4 +16,6 @@ export const deviceAdapters: Adapters = {
   haptics,
   DateTimePicker,
   openSystemSettings: () => Linking.openSettings(),
+  setNativeAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { createSerialExecutor } from '../serialExecutor';
 import { DownloadError, type FileDownload, type ShareSheet } from './adapters';
 
 /** expo-file-system reports a non-2xx status only in the error message, as "HTTP 404". */
@@ -10,16 +11,20 @@ function parseHttpStatus(error: unknown): number | null {
   return match ? Number(match[1]) : null;
 }
 
-/** Keeps one export at a time: the receiving app may still read it after the sheet closes. */
-function createEmptyExportDirectory(): Directory {
+/** Android rejects a share while the sheet of another is open. */
+const shareSerially = createSerialExecutor();
+
+let activeExportCount = 0;
+
+/** Earlier files are deleted only now, because a receiving app reads after the sheet has closed. */
+function prepareExportDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
-  directory.create();
+  if (directory.exists && activeExportCount === 0) directory.delete();
+  directory.create({ idempotent: true });
   return directory;
 }
 
-async function downloadFile(download: FileDownload): Promise<File> {
-  const file = new File(createEmptyExportDirectory(), download.fileName);
+async function downloadFile(download: FileDownload, file: File): Promise<void> {
   const task = File.createDownloadTask(download.url, file, {
     headers: { Authorization: `Bearer ${download.token}` },
     sessionType: 'foreground',
@@ -32,7 +37,6 @@ async function downloadFile(download: FileDownload): Promise<File> {
   });
   try {
     await task.downloadAsync();
-    return file;
   } catch (error) {
     throw new DownloadError(parseHttpStatus(error), { cause: error });
   }
@@ -44,10 +48,14 @@ export const shareSheet: ShareSheet = {
   },
 
   async downloadAndShareFile(download) {
-    const file = await downloadFile(download);
-    await Sharing.shareAsync(file.uri, {
-      mimeType: download.mimeType,
-      dialogTitle: download.fileName,
-    });
+    const { fileName, mimeType } = download;
+    const file = new File(prepareExportDirectory(), fileName);
+    activeExportCount += 1;
+    try {
+      await downloadFile(download, file);
+      await shareSerially(() => Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName }));
+    } finally {
+      activeExportCount -= 1;
+    }
   },
 };

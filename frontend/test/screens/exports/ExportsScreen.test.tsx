@@ -72,3 +72,13 @@ it('refuses a period of more than two years', async () => {
 
   expect(screen.getByText(/two years/)).toBeOnTheScreen();
 });
+
+it('checks the session after a download is refused with 401', async () => {
+  const { api, download } = await renderExports();
+  download.mockRejectedValue(new DownloadError(401));
+  const earlierCount = api.getRequests('getMe').length;
+
+  await pressButton(/Workbook/);
+
+  expect(api.getRequests('getMe')).toHaveLength(earlierCount + 1);
+});
