@@ -1,6 +1,7 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { nl } from 'date-fns/locale/nl';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from './language';
 import { getIsoDate, getPeriodRange, isSameRange } from './periods';

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useIsTabSelected } from '../contexts/SelectedTabContext';
 import { getDashboardOptions } from '../services/api';
 import { useToday } from './useToday';
 
@@ -12,6 +13,7 @@ export function useDashboard() {
   const today = useToday();
   const query = useQuery({
     ...getDashboardOptions(),
+    subscribed: useIsTabSelected(),
     refetchInterval: ({ state }) =>
       state.data && state.data.date < today ? OUTDATED_REFETCH_INTERVAL_MS : false,
   });

@@ -47,16 +47,25 @@ function createFormatter(language: Language, t: TFunction): Formatter {
     return formatDate(date, isCurrentYear ? style : styleWithYear, language);
   }
 
+  // A list titles thousands of loaded rows with a few hundred dates.
+  const relativeDateTexts = new Map<string, string>();
+
+  function formatRelativeDate(value: IsoDate | Instant, style: 'short' | 'long' = 'long'): string {
+    const date = resolveIsoDate(value);
+    const key = [date, style, getToday()].join();
+    const text =
+      relativeDateTexts.get(key) ?? getRelativeDayName(date) ?? formatUnambiguousDate(date, style);
+    relativeDateTexts.set(key, text);
+    return text;
+  }
+
   return {
     language,
     formatAmount: (value, options) => formatAmount(resolveCents(value), language, options),
     formatHours: (value, options) =>
       t('common.hoursWithUnit', { hours: formatAmount(resolveCents(value), language, options) }),
     formatDate: (value, style = 'short') => formatDate(value, style, language),
-    formatRelativeDate(value, style = 'long') {
-      const date = resolveIsoDate(value);
-      return getRelativeDayName(date) ?? formatUnambiguousDate(date, style);
-    },
+    formatRelativeDate,
     formatDateRange: (range) => formatDateRange(range, language),
     formatTime: getTimeOfDay,
     formatTimeRange: (start, end) => `${getTimeOfDay(start)}–${getTimeOfDay(end)}`,

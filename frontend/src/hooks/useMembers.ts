@@ -12,6 +12,9 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const MAX_PAGE_SIZE = 200;
 
+/** On Hermes, `localeCompare` creates a native collator for each comparison. */
+const nameCollator = new Intl.Collator();
+
 /** Every member that an owner or manager can see, by name. */
 export function useMembers(): {
   query: PagedQuery<MemberPage>['query'];
@@ -26,7 +29,10 @@ export function useMembers(): {
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
   const members = useMemo(
-    () => [...items].sort((first, second) => first.display_name.localeCompare(second.display_name)),
+    () =>
+      [...items].sort((first, second) =>
+        nameCollator.compare(first.display_name, second.display_name),
+      ),
     [items],
   );
   return { query, members };

@@ -3,7 +3,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { parseDecimal } from '../domain/money';
 import { getIsoDate, getPeriodRange, type IsoDate } from '../domain/periods';
 import { getOwnHoursOptions, type HoursResponse } from '../services/api';
-import { LOOKUP_STALE_TIME_MS } from '../services/api/queryClient';
 import { useMe } from './useMe';
 import { useQueuedOperations } from './useSyncQueue';
 
@@ -17,7 +16,7 @@ export type OwnHours = {
 };
 
 export function useOwnHours(): OwnHours {
-  const query = useQuery({ ...getOwnHoursOptions(), staleTime: LOOKUP_STALE_TIME_MS });
+  const query = useQuery(getOwnHoursOptions());
   const serverOpenShift = useMe().data?.open_shift;
   const clockIns = useQueuedOperations('clock_in');
   // The server's totals already include a shift that was force-closed.

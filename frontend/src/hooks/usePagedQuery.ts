@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import type {
   InfiniteData,
   QueryFunction,
@@ -6,7 +6,10 @@ import type {
   SkipToken,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+
+import { useIsTabSelected } from '../contexts/SelectedTabContext';
+import { shrinkList } from '../services/api/pagedLists';
 
 type KeysetPage = { items: unknown[]; next_cursor: string | null };
 
@@ -14,6 +17,8 @@ export type PagedQuery<Page extends KeysetPage> = {
   query: UseInfiniteQueryResult<InfiniteData<Page>>;
   /** The items of all loaded pages. */
   items: Page['items'];
+  /** For `PagedList`. Its identity changes with the query key. */
+  dropLaterPages(): void;
 };
 
 /** Takes the result of a generated `…InfiniteOptions()` and follows `next_cursor`. */
@@ -26,11 +31,20 @@ export function usePagedQuery<Page extends KeysetPage, Key extends QueryKey, Pag
     queryFn: options.queryFn,
     enabled,
     refetchInterval,
+    subscribed: useIsTabSelected(),
     // The generated query function sends a string as the cursor, and no cursor for an object.
     initialPageParam: {} as PageParam,
     getNextPageParam: (lastPage) => lastPage.next_cursor as PageParam | null,
   });
   const { data } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  return { query, items };
+
+  const queryClient = useQueryClient();
+  // Generated options create a new key on each render.
+  const serializedKey = JSON.stringify(options.queryKey);
+  const dropLaterPages = useCallback(
+    () => shrinkList(queryClient, JSON.parse(serializedKey)),
+    [queryClient, serializedKey],
+  );
+  return { query, items, dropLaterPages };
 }

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useIsTabSelected } from '../contexts/SelectedTabContext';
 import type { DateRange, IsoDate, Period } from '../domain/periods';
 import { getReportOptions, getStaffReportOptions } from '../services/api';
 import type { ReportResponse, StaffReportResponse } from '../services/api';
@@ -9,7 +10,10 @@ export function useReport(
   date: IsoDate,
   shopId: string | null,
 ): UseQueryResult<ReportResponse> {
-  return useQuery(getReportOptions({ query: { period, date, shop: shopId } }));
+  return useQuery({
+    ...getReportOptions({ query: { period, date, shop: shopId } }),
+    subscribed: useIsTabSelected(),
+  });
 }
 
 export function useStaffReport(

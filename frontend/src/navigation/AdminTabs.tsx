@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { SelectedTabProvider } from '../contexts/SelectedTabContext';
 import { useReviewQueue } from '../hooks/useReviewQueue';
 import { DashboardScreen } from '../screens/admin/dashboard/DashboardScreen';
 import { ExpensesScreen } from '../screens/admin/expenses/ExpensesScreen';
@@ -19,6 +20,7 @@ export function AdminTabs(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <PillTabBar {...props} />}
+      screenLayout={(props) => <SelectedTabProvider {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />

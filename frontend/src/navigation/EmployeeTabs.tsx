@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { SelectedTabProvider } from '../contexts/SelectedTabContext';
 import { HistoryScreen } from '../screens/employee/HistoryScreen';
 import { ShiftScreen } from '../screens/employee/ShiftScreen';
 import { PillTabBar } from './PillTabBar';
@@ -12,6 +13,7 @@ export function EmployeeTabs(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <PillTabBar {...props} />}
+      screenLayout={(props) => <SelectedTabProvider {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Shift" component={ShiftScreen} />

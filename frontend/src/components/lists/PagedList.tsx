@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -41,6 +41,8 @@ interface PagedListProps<TItem> {
   offlineTitle?: string;
   /** Replaces `query.refetch` on a pull. */
   onRefresh?(): Promise<unknown>;
+  /** From `usePagedQuery`. Called at the top of the list, and when it unmounts or its filters change. */
+  dropLaterPages?(): void;
   hasFab?: boolean;
 }
 
@@ -75,9 +77,11 @@ export function PagedList<TItem>({
   empty,
   offlineTitle,
   onRefresh = () => query.refetch(),
+  dropLaterPages,
   hasFab,
 }: PagedListProps<TItem>): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
+  useEffect(() => dropLaterPages, [dropLaterPages]);
 
   function renderEntry({ item: entry }: { item: ListEntry<TItem> }): ReactElement {
     if (entry.type === 'section') {
@@ -114,6 +118,7 @@ export function PagedList<TItem>({
       getItemType={(entry) => entry.type}
       // With the default, a new record is inserted above the viewport and stays out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
+      onStartReached={dropLaterPages}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

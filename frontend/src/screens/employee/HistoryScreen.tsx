@@ -22,7 +22,7 @@ export function HistoryScreen(): ReactNode {
   const navigation = useNavigation();
   const { formatDateRange, formatHours } = useFormat();
   const { member, role } = useSession();
-  const { query, items } = useShifts({ member_id: member.id });
+  const { query, items, dropLaterPages } = useShifts({ member_id: member.id });
   const { operations } = useSyncQueue();
   const hours = useOwnHours();
   const correctionRequests = useOwnCorrectionRequests();
@@ -69,6 +69,7 @@ export function HistoryScreen(): ReactNode {
         separateCards
         query={query}
         items={entries}
+        dropLaterPages={dropLaterPages}
         getKey={(entry) => entry.clientId}
         getSectionTitle={getWeekTitle}
         getSectionDetail={getWeekHours}

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { getAccountKey, type KeyValueStorage } from '../storage';
+import { keepFirstPage } from './pagedLists';
 import { getQueryKeyParams, type OperationId } from './queryKeys';
 
 /** Increase this when a cached response of an older app would break a screen. */
@@ -34,10 +35,6 @@ function compareByPriority(first: DehydratedQuery, second: DehydratedQuery): num
   return getRank(second) - getRank(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
-function keepFirstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
-}
-
 /** Drops later pages and the last error, whose request headers hold the token. */
 function compactQuery(query: DehydratedQuery): DehydratedQuery {
   const { data } = query.state;
@@ -56,15 +53,26 @@ function compactQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
+/** Each response is measured once, because most writes change one query. */
+const byteCountsByData = new WeakMap<object, number>();
+
+function getByteCount(query: DehydratedQuery): number {
+  const data = query.state.data as object;
+  const byteCount =
+    byteCountsByData.get(data) ??
+    new TextEncoder().encode(JSON.stringify(compactQuery(query))).length;
+  byteCountsByData.set(data, byteCount);
+  return byteCount;
+}
+
 function serializeWithinCap(client: PersistedClient): string {
-  const encoder = new TextEncoder();
   const queries: DehydratedQuery[] = [];
   let remainingBytes = MAX_CACHE_BYTES;
-  for (const query of client.clientState.queries.map(compactQuery).sort(compareByPriority)) {
-    const byteCount = encoder.encode(JSON.stringify(query)).length;
+  for (const query of [...client.clientState.queries].sort(compareByPriority)) {
+    const byteCount = getByteCount(query);
     if (byteCount > remainingBytes) continue;
     remainingBytes -= byteCount;
-    queries.push(query);
+    queries.push(compactQuery(query));
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }

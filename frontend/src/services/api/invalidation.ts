@@ -1,6 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { Entity } from './generated';
+import { isDeeplyScrolled } from './pagedLists';
 import { getQueryKeyParams, type OperationId } from './queryKeys';
 
 export type ChangedEntity = Entity | 'opening_float';
@@ -42,15 +43,25 @@ async function invalidateQueries(
   await queryClient.cancelQueries({
     predicate: (query) => query.state.data === undefined && predicate(query),
   });
-  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  await queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => predicate(query) && !isDeeplyScrolled(query),
+  });
 }
 
-/** Resolves when the mounted queries that depend on `entities` have refetched or failed. */
+/**
+ * For the user's own change. Resolves when the mounted queries that depend on `entities` have
+ * refetched or failed, without waiting for a deeply scrolled list.
+ */
 export function invalidateEntities(
   queryClient: QueryClient,
   entities: ChangedEntity[],
 ): Promise<void> {
   const changes = entities.map((entity) => ({ entity }));
+  void queryClient.invalidateQueries({
+    predicate: (query) => isDeeplyScrolled(query) && isAffectedByAny(query, changes),
+  });
   return invalidateQueries(queryClient, (query) => isAffectedByAny(query, changes));
 }
 

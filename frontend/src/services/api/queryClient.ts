@@ -1,13 +1,25 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 
 import { classifyError } from './errors';
+import { isDeeplyScrolled } from './pagedLists';
 import { createOperationKey, type OperationId } from './queryKeys';
 
 const STALE_TIME_MS = 60_000;
 
-/** These rarely change, and live events and every reconnect invalidate them. */
-const LOOKUP_OPERATION_IDS: OperationId[] = ['getMe', 'listMembers', 'listShops'];
-export const LOOKUP_STALE_TIME_MS = 30 * 60_000;
+/** Many screens read these, and live events and every reconnect invalidate them. */
+const LOOKUP_OPERATION_IDS: OperationId[] = [
+  'getMe',
+  'listMembers',
+  'listShops',
+  'getReviewQueue',
+  'getOwnHours',
+  'listCorrectionRequests',
+];
+const LOOKUP_STALE_TIME_MS = 30 * 60_000;
+
+function canRefetchAutomatically(query: Query): boolean {
+  return !isDeeplyScrolled(query);
+}
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -15,7 +27,9 @@ export function createQueryClient(): QueryClient {
       queries: {
         // Offline, a request fails at once instead of pausing, so a screen can name the cause.
         networkMode: 'always',
-        refetchOnReconnect: true,
+        refetchOnMount: canRefetchAutomatically,
+        refetchOnReconnect: canRefetchAutomatically,
+        refetchOnWindowFocus: canRefetchAutomatically,
         staleTime: STALE_TIME_MS,
         // Unmounted queries stay available offline. The persisted cache has its own size cap.
         gcTime: Infinity,
@@ -27,6 +41,7 @@ export function createQueryClient(): QueryClient {
   for (const operationId of LOOKUP_OPERATION_IDS) {
     queryClient.setQueryDefaults(createOperationKey(operationId), {
       staleTime: LOOKUP_STALE_TIME_MS,
+      refetchOnMount: ({ state }) => state.isInvalidated,
     });
   }
   return queryClient;

@@ -27,7 +27,7 @@ export function AuditLogScreen({ navigation, route }: RootScreenProps<'AuditLog'
   const [memberId, setMemberId] = useState<string | null>(null);
   const [entity, setEntity] = useState<Entity | null>(null);
   const entityId = route.params?.entityId;
-  const { query, items } = useAuditEntries({
+  const { query, items, dropLaterPages } = useAuditEntries({
     entity_id: entityId,
     entity: entity ?? undefined,
     member_id: memberId ?? undefined,
@@ -95,6 +95,7 @@ export function AuditLogScreen({ navigation, route }: RootScreenProps<'AuditLog'
       <PagedList
         query={query}
         items={items}
+        dropLaterPages={dropLaterPages}
         getKey={(entry) => entry.id}
         getSectionTitle={(entry) => formatRelativeDate(entry.at)}
         renderItem={(entry) => <AuditEntryRow entry={entry} onPress={createOpenHandler(entry)} />}

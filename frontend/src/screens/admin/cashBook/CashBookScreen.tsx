@@ -18,7 +18,7 @@ export function CashBookScreen({ navigation, route }: RootScreenProps<'CashBook'
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const shop = useSession().shops.find(({ id }) => id === shopId);
-  const { query, items: entries } = useCashBook(shopId);
+  const { query, items: entries, dropLaterPages } = useCashBook(shopId);
   const { operations } = useSyncQueue();
   const openingFloat = useOpeningFloat(shopId);
   const [openMovementId, setOpenMovementId] = useState<string | null>(null);
@@ -95,6 +95,7 @@ export function CashBookScreen({ navigation, route }: RootScreenProps<'CashBook'
       <PagedList
         query={query}
         items={items}
+        dropLaterPages={dropLaterPages}
         getKey={(item) => item.id}
         getSectionTitle={(item) => formatRelativeDate(item.occurred_at)}
         renderItem={renderItem}

@@ -31,7 +31,7 @@ export function ExpensesScreen(): ReactNode {
   const shopId = params?.shopId ?? null;
   const today = useToday();
   const { range = getPresetRange('thisMonth', today) } = params ?? {};
-  const { query, items, totalCents, pendingCents } = useExpenseList(range, shopId);
+  const { query, items, dropLaterPages, totalCents, pendingCents } = useExpenseList(range, shopId);
 
   function changeFilters(filters: NonNullable<typeof params>): void {
     navigation.dispatch(CommonActions.setParams(filters));
@@ -95,6 +95,7 @@ export function ExpensesScreen(): ReactNode {
       <PagedList
         query={query}
         items={items}
+        dropLaterPages={dropLaterPages}
         getKey={(expense) => expense.client_id}
         getSectionTitle={(expense) => formatRelativeDate(expense.date)}
         renderItem={(expense) => (

@@ -10,8 +10,7 @@ type QueuedExpense = ExpenseCreate & { id: string; syncStatus: Operation['status
 
 export type ExpenseListItem = ExpenseResponse | QueuedExpense;
 
-interface ExpenseList {
-  query: PagedQuery<ExpensePage>['query'];
+interface ExpenseList extends Omit<PagedQuery<ExpensePage>, 'items'> {
   /** Stored and queued expenses, newest date first. */
   items: ExpenseListItem[];
   /** Includes `pendingCents`. Null until the server's total is known. */
@@ -21,7 +20,11 @@ interface ExpenseList {
 }
 
 export function useExpenseList(range: DateRange | null, shopId: string | null): ExpenseList {
-  const { query, items: storedExpenses } = useExpenses({
+  const {
+    query,
+    items: storedExpenses,
+    dropLaterPages,
+  } = useExpenses({
     shop_id: shopId ?? undefined,
     start_date: range?.startDate,
     end_date: range?.endDate,
@@ -42,6 +45,7 @@ export function useExpenseList(range: DateRange | null, shopId: string | null): 
 
   return {
     query,
+    dropLaterPages,
     items: [...queuedExpenses, ...storedExpenses].sort(
       (first, second) => Date.parse(second.date) - Date.parse(first.date),
     ),

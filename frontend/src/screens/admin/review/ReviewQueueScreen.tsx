@@ -18,7 +18,7 @@ export function ReviewQueueScreen({
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const { member } = useSession();
-  const { query, items } = useReviewQueue();
+  const { query, items, dropLaterPages } = useReviewQueue();
   const movementId = route.params?.movementId;
 
   function openItem({ shift_id: shiftId, entity_id: entityId }: ReviewItem): void {
@@ -31,6 +31,7 @@ export function ReviewQueueScreen({
       <PagedList
         query={query}
         items={items}
+        dropLaterPages={dropLaterPages}
         getKey={(item) => item.entity_id}
         getSectionTitle={(item) => formatRelativeDate(item.occurred_at)}
         offlineTitle={t('review.offlineTitle')}

@@ -60,7 +60,7 @@ export function ShiftsScreen(): ReactNode {
   const today = useToday();
   const { range = getPresetRange('thisMonth', today) } = params;
   const filters = { ...params, range };
-  const { query, items } = useShifts({
+  const { query, items, dropLaterPages } = useShifts({
     shop_id: filters.shopId,
     member_id: filters.memberId,
     status: filters.status,
@@ -77,6 +77,7 @@ export function ShiftsScreen(): ReactNode {
       <PagedList
         query={query}
         items={items}
+        dropLaterPages={dropLaterPages}
         getKey={(shift) => shift.id}
         getSectionTitle={(shift) => formatRelativeDate(shift.work_date)}
         offlineTitle={t('shifts.list.offlineTitle')}
