@@ -1,6 +1,7 @@
-import { addHours, differenceInMilliseconds, isFuture, min, startOfMinute } from 'date-fns';
+import { addHours, differenceInMilliseconds, isAfter, min, startOfMinute } from 'date-fns';
 
 import { combineDateAndTime, type IsoDate, type TimeOfDay } from './periods';
+import { getServerTimeMs } from './serverClock';
 
 const TYPICAL_SHIFT_HOURS = 8;
 
@@ -10,14 +11,14 @@ export type ClockOutResult =
 
 /** Defaulting to the current time would pay a forgotten shift through the night. */
 export function getSuggestedClockOut(clockInAt: string): Date {
-  return min([addHours(clockInAt, TYPICAL_SHIFT_HOURS), Date.now()]);
+  return min([addHours(clockInAt, TYPICAL_SHIFT_HOURS), getServerTimeMs()]);
 }
 
 /** Validates a picked clock-out. The minute of the clock-in gives a shift of zero hours. */
 export function resolveClockOut(clockInAt: string, date: IsoDate, time: TimeOfDay): ClockOutResult {
   const clockOut = combineDateAndTime(date, time);
   if (clockOut < startOfMinute(clockInAt)) return { ok: false, error: 'beforeClockIn' };
-  if (isFuture(clockOut)) return { ok: false, error: 'inFuture' };
+  if (isAfter(clockOut, getServerTimeMs())) return { ok: false, error: 'inFuture' };
   const durationMs = differenceInMilliseconds(clockOut, clockInAt);
   // `clockInAt` is passed on as text, because a Date would drop its microseconds.
   return durationMs > 0

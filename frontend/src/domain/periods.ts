@@ -12,6 +12,8 @@ import {
 } from 'date-fns';
 import { getTimezoneOffset } from 'date-fns-tz';
 
+import { getServerTimeMs } from './serverClock';
+
 /** Suriname time. A fixed offset, because Hermes lacks parts of the `Intl` time zone API. */
 export const TIME_ZONE = '-03:00';
 
@@ -69,7 +71,7 @@ export function getTimeOfDay(instant: Instant): TimeOfDay {
 }
 
 export function getToday(): IsoDate {
-  return getIsoDate(Date.now());
+  return getIsoDate(getServerTimeMs());
 }
 
 export function combineDateAndTime(date: IsoDate, time: TimeOfDay): Date {

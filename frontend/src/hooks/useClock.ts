@@ -1,12 +1,14 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { getServerTimeMs } from '../domain/serverClock';
+
 const TICK_MS = 1000;
 
 function subscribeToTicks(onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function scheduleTick(): void {
-    timer = setTimeout(handleTick, TICK_MS - (Date.now() % TICK_MS));
+    timer = setTimeout(handleTick, TICK_MS - (getServerTimeMs() % TICK_MS));
   }
   function handleTick(): void {
     scheduleTick();
@@ -24,6 +26,6 @@ function subscribeToTicks(onTick: () => void): () => void {
 /** Derives a value from the current second, and re-renders only when that value changes. */
 export function useClock<Value extends string | number>(select: (nowMs: number) => Value): Value {
   return useSyncExternalStore(subscribeToTicks, () =>
-    select(Math.floor(Date.now() / TICK_MS) * TICK_MS),
+    select(Math.floor(getServerTimeMs() / TICK_MS) * TICK_MS),
   );
 }

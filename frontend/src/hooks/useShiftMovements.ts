@@ -5,6 +5,7 @@ import { parseDecimal } from '../domain/money';
 import { listCashMovementsOptions, type MovementType } from '../services/api';
 import type { OpenShift } from '../services/sync/openShift';
 import type { Operation } from '../services/sync/operations';
+import { getOperationTime } from '../services/sync/operationTime';
 import { useSession } from './useMe';
 import { useQueuedOperations } from './useSyncQueue';
 
@@ -39,15 +40,18 @@ export function useShiftMovements({ shopId, clockInAt }: OpenShift): ShiftMoveme
   const queuedMovements = operations
     .filter((operation) => operation.shopId === shopId)
     .filter(({ id }) => storedMovements.every(({ clientId }) => clientId !== id))
-    .map<ShiftMovement>(({ id, request, status }) => ({
-      clientId: id,
-      movementType: request.movement_type,
-      signedCents: getSignedMovementCents(request.movement_type, request.amount_srd),
-      note: request.note ?? null,
-      occurredAt: request.occurred_at,
-      isVoided: false,
-      syncStatus: status,
-    }));
+    .map<ShiftMovement>((operation) => {
+      const { movement_type, amount_srd, note } = operation.request;
+      return {
+        clientId: operation.id,
+        movementType: movement_type,
+        signedCents: getSignedMovementCents(movement_type, amount_srd),
+        note: note ?? null,
+        occurredAt: getOperationTime(operation),
+        isVoided: false,
+        syncStatus: operation.status,
+      };
+    });
 
   return [...queuedMovements, ...storedMovements]
     .filter(({ occurredAt }) => Date.parse(occurredAt) >= Date.parse(clockInAt))

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../contexts/AdaptersContext';
+import { convertToDeviceTime } from '../domain/serverClock';
 import { createSerialExecutor } from '../services/serialExecutor';
 import { useMe } from './useMe';
 import { useOpenShift } from './useOpenShift';
@@ -22,7 +23,7 @@ export function useShiftReminder(): void {
     if (!isShiftStateKnown) return;
     async function updateReminder(): Promise<void> {
       if (!clockInAt) return reminderScheduler.cancelReminder();
-      const date = addHours(clockInAt, REMINDER_AFTER_HOURS);
+      const date = convertToDeviceTime(addHours(clockInAt, REMINDER_AFTER_HOURS));
       if (!isFuture(date)) return;
       await reminderScheduler.scheduleReminder({
         date,

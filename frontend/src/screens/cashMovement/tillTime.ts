@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { combineDateAndTime, getTimeOfDay, getToday } from '../../domain/periods';
+import { getServerTimeMs } from '../../domain/serverClock';
 
 /** The time of the tap on Save, or for a stored expense the time that it already has. */
 export const DEFAULT_TIME_CHOICE = 'default';
@@ -17,7 +18,7 @@ export const tillTimeSchema = z.object({
 export type TillTimeValues = z.infer<typeof tillTimeSchema>;
 
 export function createTillTimeValues(): TillTimeValues {
-  return { timeChoice: '', pickedDate: getToday(), pickedTime: getTimeOfDay(Date.now()) };
+  return { timeChoice: '', pickedDate: getToday(), pickedTime: getTimeOfDay(getServerTimeMs()) };
 }
 
 /**

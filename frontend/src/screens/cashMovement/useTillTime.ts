@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Option } from '../../components';
 import { addPeriods, getIsoDate, getToday, type IsoDate } from '../../domain/periods';
+import { getServerTimeMs } from '../../domain/serverClock';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listShiftsInfiniteOptions } from '../../services/api';
@@ -88,7 +89,7 @@ export function useTillTime({
     validateChoice() {
       const isPicked = selectedChoice === PICKED_TIME_CHOICE && enteredTime !== null;
       const isValid = isPicked
-        ? Date.parse(enteredTime) <= Date.now()
+        ? Date.parse(enteredTime) <= getServerTimeMs()
         : selectedChoice !== undefined;
       setInvalidInputKey(isValid ? null : inputKey);
       return isValid;

@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import { convertToServerTime } from '../../domain/serverClock';
 import type { Formatter } from '../../hooks/useFormat';
 import type { Operation, OperationOf } from '../../services/sync/operations';
+import { getOperationTime } from '../../services/sync/operationTime';
 
 type Figure = { label: string; value: string };
 
@@ -19,10 +21,11 @@ function formatTimestamp(instant: string, format: Formatter): string {
 }
 
 function describeClose(
-  { request, totals, clockInAt }: OperationOf<'close'>,
+  operation: OperationOf<'close'>,
   t: TFunction,
   format: Formatter,
 ): OperationDescription {
+  const { request, totals, clockInAt } = operation;
   const createFigure = (label: string, amount: number | string, signed = false): Figure => ({
     label,
     value: format.formatAmount(amount, { currency: true, signed }),
@@ -43,7 +46,7 @@ function describeClose(
     );
   return {
     title: t('sync.kinds.close'),
-    occurredAt: request.clock_out_at,
+    occurredAt: getOperationTime(operation),
     keyFigures: [countedCash, ...difference],
     allFigures: [
       { label: t('sync.shareText.clockIn'), value: formatTimestamp(clockInAt, format) },
@@ -68,13 +71,18 @@ export function describeOperation(
   const { kind, request } = operation;
   const title = t(`sync.kinds.${kind}`);
   if (kind === 'clock_in') {
-    return { title, occurredAt: request.clock_in_at, keyFigures: [], allFigures: [] };
+    return { title, occurredAt: getOperationTime(operation), keyFigures: [], allFigures: [] };
   }
 
   const value = format.formatAmount(request.amount_srd, { currency: true });
   if (kind === 'cash_movement') {
     const figures = [{ label: t(`common.movementTypes.${request.movement_type}`), value }];
-    return { title, occurredAt: request.occurred_at, keyFigures: figures, allFigures: figures };
+    return {
+      title,
+      occurredAt: getOperationTime(operation),
+      keyFigures: figures,
+      allFigures: figures,
+    };
   }
 
   const keyFigures = [{ label: t(`common.expenseCategories.${request.category}`), value }];
@@ -84,9 +92,9 @@ export function describeOperation(
   ];
   if (request.paid_from_till && request.paid_at) {
     const label = t('common.movementTypes.expense');
-    allFigures.push({ label, value: formatTimestamp(request.paid_at, format) });
+    allFigures.push({ label, value: formatTimestamp(getOperationTime(operation), format) });
   }
-  return { title, occurredAt: operation.createdAt, keyFigures, allFigures };
+  return { title, occurredAt: convertToServerTime(operation.createdAt), keyFigures, allFigures };
 }
 
 export function formatOperationAsText(

@@ -1,10 +1,13 @@
 import { AxiosError, create, isCancel, type AxiosResponse } from 'axios';
 
+import { updateClockOffset } from '../../domain/serverClock';
 import { reportServerReachable } from './connectivity';
 import { classifyError, isConnectionError } from './errors';
 import { client } from './generated/client.gen';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+const DEVICE_TIME_HEADER = 'X-Device-Time';
 
 export type Authorization = {
   token: string;
@@ -44,6 +47,13 @@ function requireJsonBody(response: AxiosResponse<unknown>): AxiosResponse<unknow
   return response;
 }
 
+function synchronizeClock(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
+  const serverTimeMs = Date.parse(String(response.headers.date));
+  const sentAtMs = Date.parse(String(response.config.headers.get(DEVICE_TIME_HEADER)));
+  if (!Number.isNaN(serverTimeMs)) updateClockOffset(sentAtMs, serverTimeMs);
+  return response;
+}
+
 function reportFailure(error: AxiosError): never {
   if (isCancel(error)) throw error;
   const { config }: AxiosError = error;
@@ -63,11 +73,11 @@ function reportFailure(error: AxiosError): never {
 }
 
 httpClient.interceptors.request.use((config) => {
-  config.headers.set('X-Device-Time', new Date().toISOString());
+  config.headers.set(DEVICE_TIME_HEADER, new Date().toISOString());
   // Does not overwrite: the queue sends each operation with the token of its own account.
   if (authorization) config.headers.set(createBearerHeaders(authorization.token), false);
   return config;
 });
 
 httpClient.interceptors.response.use(requireJsonBody);
-httpClient.interceptors.response.use(null, reportFailure);
+httpClient.interceptors.response.use(synchronizeClock, reportFailure);

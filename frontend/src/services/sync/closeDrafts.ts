@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getServerTimeMs } from '../../domain/serverClock';
 import { DENOMINATIONS } from '../../domain/shiftTotals';
 import type { DraftDefinition } from './DraftStore';
 
@@ -39,7 +40,7 @@ export const CLOSE_DRAFTS: DraftDefinition<CloseDraft[]> = {
 export function createCloseDraft(shift: ClosingShift): CloseDraft {
   return {
     shift,
-    startedAt: new Date().toISOString(),
+    startedAt: new Date(getServerTimeMs()).toISOString(),
     step: 'float',
     photoFileName: null,
     values: {

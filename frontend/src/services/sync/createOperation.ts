@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { parseDecimal } from '../../domain/money';
+import { getServerTimeMs } from '../../domain/serverClock';
 import { calculateShiftTotals } from '../../domain/shiftTotals';
 import type { CashMovementCreate, CloseShiftRequest, ExpenseCreate, ShopResponse } from '../api';
 import type { OpenShift } from './openShift';
@@ -45,14 +46,13 @@ export function createCloseOperation(
   { openShift, figures, photoFileName, openingFloatCents }: CloseInput,
   rates: { wageCents: number; toleranceCents: number },
 ): NewOperation {
-  const clockOutAt = new Date();
   const totals = calculateShiftTotals({
     ...rates,
     openingFloatCents: openingFloatCents ?? 0,
     balanceCents: parseDecimal(figures.balance_srd),
     banknotes: figures.banknotes,
     coinsCents: parseDecimal(figures.coins_srd ?? '0'),
-    durationMs: clockOutAt.getTime() - Date.parse(openShift.clockInAt),
+    durationMs: getServerTimeMs() - Date.parse(openShift.clockInAt),
   });
   return {
     kind: 'close',
@@ -66,7 +66,7 @@ export function createCloseOperation(
       ...figures,
       client_id: randomUUID(),
       shift_client_id: openShift.clientId,
-      clock_out_at: clockOutAt.toISOString(),
+      clock_out_at: new Date().toISOString(),
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   type Operation,
   type OperationOf,
 } from './operations';
+import { getOperationTime } from './operationTime';
 
 export type OpenShift = {
   clientId: string;
@@ -24,12 +25,12 @@ export function mergeOpenShift(
 ): OpenShift | null {
   const queuedClockIn = findUnclosedClockIn(operations);
   if (queuedClockIn && queuedClockIn.id !== serverShift?.client_id) {
-    const { id: clientId, shopId, shopName, request } = queuedClockIn;
+    const { id: clientId, shopId, shopName } = queuedClockIn;
     return {
       clientId,
       shopId,
       shopName,
-      clockInAt: request.clock_in_at,
+      clockInAt: getOperationTime(queuedClockIn),
       shift: null,
       queuedClockIn,
     };

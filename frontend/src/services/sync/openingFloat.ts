@@ -7,6 +7,7 @@ import type {
   PreviousCount,
 } from '../api/generated';
 import type { Operation } from './operations';
+import { getOperationTime } from './operationTime';
 import { isSentAutomatically } from './queueRules';
 import type { SyncedRecord } from './transport';
 
@@ -41,15 +42,16 @@ function createMovementEvent(
 
 function getOperationEvent(operation: Operation): TillEvent | null {
   const { kind, request } = operation;
+  const time = getOperationTime(operation);
   if (kind === 'close') {
     const counted_cash_srd = serializeDecimal(operation.totals.countedCashCents);
-    return { count: { counted_at: request.clock_out_at, counted_cash_srd } };
+    return { count: { counted_at: time, counted_cash_srd } };
   }
   if (kind === 'cash_movement') {
-    return createMovementEvent(request, request.movement_type, request.occurred_at);
+    return createMovementEvent(request, request.movement_type, time);
   }
   if (kind === 'expense' && request.paid_from_till) {
-    return createMovementEvent(request, 'expense', request.paid_at ?? operation.createdAt);
+    return createMovementEvent(request, 'expense', time);
   }
   return null;
 }

@@ -1,6 +1,7 @@
 import { parseDecimal } from '../../../domain/money';
 import type { CashBookEntry, MovementType } from '../../../services/api';
 import type { Operation } from '../../../services/sync/operations';
+import { getOperationTime } from '../../../services/sync/operationTime';
 
 /** A count or a cash movement that is still in the device queue. */
 export interface QueuedEntry {
@@ -17,9 +18,10 @@ export type CashBookItem = CashBookEntry | QueuedEntry;
 
 function createQueuedEntry(operation: Operation): QueuedEntry | null {
   const { id, kind, request, status: syncStatus } = operation;
+  const occurred_at = getOperationTime(operation);
   if (kind === 'close') {
     const amountCents = operation.totals.countedCashCents;
-    return { id, syncStatus, entryType: 'count', amountCents, occurred_at: request.clock_out_at };
+    return { id, syncStatus, entryType: 'count', amountCents, occurred_at };
   }
   if (kind === 'clock_in' || (kind === 'expense' && !request.paid_from_till)) return null;
 
@@ -30,8 +32,7 @@ function createQueuedEntry(operation: Operation): QueuedEntry | null {
     entryType,
     amountCents: (entryType === 'cash_in' ? 1 : -1) * parseDecimal(request.amount_srd),
     note: request.note,
-    occurred_at:
-      kind === 'expense' ? (request.paid_at ?? operation.createdAt) : request.occurred_at,
+    occurred_at,
   };
 }
 

@@ -6,6 +6,7 @@ import { DateColumn, ListRow, ShiftStatusBadge, SyncBadge } from '../../../compo
 import { getDifferenceColor, getShiftDisplayStatus } from '../../../domain/shiftStatus';
 import { useFormat, type DecimalValue } from '../../../hooks/useFormat';
 import type { CorrectionRequestResponse } from '../../../services/api';
+import { getOperationTime } from '../../../services/sync/operationTime';
 import { CorrectionNotice } from '../CorrectionNotice';
 import type { HistoryEntry } from './historyEntries';
 
@@ -37,7 +38,7 @@ export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): React
       <ListRow
         leading={<DateColumn date={clockInAt} />}
         title={operation.shopName}
-        subtitle={formatDuration(close?.request.clock_out_at, close?.totals.hoursHundredths)}
+        subtitle={formatDuration(close && getOperationTime(close), close?.totals.hoursHundredths)}
         value={
           hasDifference ? formatAmount(close.totals.differenceCents, { signed: true }) : undefined
         }

@@ -1,5 +1,6 @@
 import type { ShiftResponse } from '../../../services/api';
 import { filterByKind, type Operation, type OperationOf } from '../../../services/sync/operations';
+import { getOperationTime } from '../../../services/sync/operationTime';
 
 export type HistoryEntry = { clientId: string; clockInAt: string } & (
   | { source: 'server'; shift: ShiftResponse }
@@ -14,7 +15,8 @@ export function mergeHistoryEntries(
   const entries = new Map<string, HistoryEntry>();
 
   for (const operation of filterByKind(operations, 'clock_in')) {
-    const { client_id: clientId, clock_in_at: clockInAt } = operation.request;
+    const { client_id: clientId } = operation.request;
+    const clockInAt = getOperationTime(operation);
     entries.set(clientId, { source: 'queue', clientId, clockInAt, operation });
   }
   for (const shift of shifts) {
