@@ -80,7 +80,8 @@ function RootStack({ access }: { access: Access }): ReactNode {
         </Stack.Group>
       )}
       {(access === 'employee' || access === 'admin') && (
-        <Stack.Group>
+        // The key removes these screens with the tabs below them, so Back always has a target.
+        <Stack.Group navigationKey={access}>
           <Stack.Screen
             name="CloseShift"
             component={CloseShiftScreen}

@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { getMeOptions } from '../../src/services/api';
+import { getMeOptions, getShiftOptions } from '../../src/services/api';
 import { setApiUrl } from '../../src/services/api/httpClient';
 import type { Account } from '../../src/services/auth/Account';
 import { AuthService } from '../../src/services/auth/AuthService';
@@ -134,7 +134,7 @@ describe('lost access', () => {
     expect(operationIds.slice(-3)).toEqual(['uploadPhoto', 'closeShift', 'signOut']);
   });
 
-  it('does not sign a demoted manager out again for the same queued expenses', async () => {
+  it('does not sign out again for queued expenses that were refused with 403', async () => {
     await enqueueOffline(buildQueuedExpense(), buildQueuedExpense());
     phone.api.respond('createExpense', () => Promise.reject(FORBIDDEN));
     void getAccount().queue.sync();
@@ -145,6 +145,27 @@ describe('lost access', () => {
       { status: 'failed', lastError: 'forbidden' },
       { status: 'failed', lastError: 'forbidden' },
     ]);
+  });
+
+  it('keeps the session when a change of role explains the 403', async () => {
+    phone.api.setAccount({ ...ME, member: { ...ME.member!, role: 'manager' } });
+    phone.api.failNext('createExpense', FORBIDDEN);
+    await getAccount().queue.enqueueOperation(buildQueuedExpense());
+
+    await waitFor(() => expect(getCachedMe()?.member?.role).toBe('manager'));
+    await getAccount().queue.sync();
+    expect(auth.state.getValue()?.account).not.toBeNull();
+  });
+
+  it('drops cached records when the member loses a shop', async () => {
+    const { queryClient } = getAccount();
+    const shift = buildOpenShift();
+    const { queryKey } = getShiftOptions({ path: { shift_id: shift.id } });
+    queryClient.setQueryData(queryKey, shift);
+    phone.api.setAccount({ ...ME, member: { ...ME.member!, shop_ids: [] } });
+
+    await queryClient.refetchQueries({ queryKey: getMeOptions().queryKey });
+    expect(queryClient.getQueryData(queryKey)).toBeUndefined();
   });
 
   it('signs out when the socket closes and the member turns out to be deactivated', async () => {

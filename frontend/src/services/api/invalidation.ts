@@ -69,6 +69,13 @@ export function invalidateAll(queryClient: QueryClient): Promise<void> {
   return invalidateQueries(queryClient, () => true);
 }
 
+/** Drops the data of every query except GET /me, and refetches the mounted ones. */
+export function resetScopedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.resetQueries({
+    predicate: ({ queryKey }) => getQueryKeyParams(queryKey)._id !== 'getMe',
+  });
+}
+
 export type InvalidationBatcher = { addChange(change: EntityChange): void; cancel(): void };
 
 /** Coalesces a burst of changes, such as a replayed queue and its events, into one refetch. */

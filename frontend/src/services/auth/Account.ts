@@ -5,7 +5,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
-import { getMeOptions, type MeResponse } from '../api';
+import { getMeOptions, type MemberResponse, type MeResponse } from '../api';
 import { persistCache, type CachePersistence } from '../api/cachePersistence';
 import { connectivityStore } from '../api/connectivity';
 import { setAuthorization } from '../api/httpClient';
@@ -13,6 +13,7 @@ import {
   createInvalidationBatcher,
   invalidateAll,
   invalidateEntities,
+  resetScopedQueries,
   type InvalidationBatcher,
 } from '../api/invalidation';
 import { LiveConnection } from '../api/LiveConnection';
@@ -44,7 +45,8 @@ export class Account {
   private unsubscribers: (() => void)[] = [];
   private isRunning = false;
   private isRevoking = false;
-  private hasMembership = false;
+  private member: MemberResponse | null = null;
+  private hasRoleChanged = false;
 
   /** Reads device storage only, so that the app starts without a network round trip. */
   static async load(options: AccountOptions): Promise<Account> {
@@ -95,7 +97,7 @@ export class Account {
     setAuthorization({
       token: this.credentials.token,
       onUnauthorized: () => this.options.onAccessLost('session_expired'),
-      onForbidden: () => void this.revokeAccess(),
+      onForbidden: () => void this.handleForbidden(),
     });
     const meObserver = new QueryObserver(this.queryClient, getMeOptions());
     this.handleMe(meObserver.getCurrentResult().data);
@@ -120,9 +122,28 @@ export class Account {
 
   private handleMe(me: MeResponse | undefined): void {
     if (!me) return;
-    if (this.hasMembership && !me.member) void this.revokeAccess();
-    this.hasMembership = me.member !== null;
+    const previousMember = this.member;
+    this.member = me.member;
+    if (previousMember && !me.member) void this.revokeAccess();
+    if (previousMember && me.member) this.handleMemberChange(previousMember, me.member);
     this.updateLiveConnection();
+  }
+
+  private handleMemberChange(previous: MemberResponse, current: MemberResponse): void {
+    const isNewRole = previous.role !== current.role;
+    const hasLostShop = previous.shop_ids.some((shopId) => !current.shop_ids.includes(shopId));
+    if (isNewRole) this.hasRoleChanged = true;
+    // A refused refetch keeps its cached data, which the member may no longer see.
+    if (isNewRole || hasLostShop) void resetScopedQueries(this.queryClient);
+  }
+
+  /** A demoted member keeps the session, although requests made for the earlier role get 403. */
+  private async handleForbidden(): Promise<void> {
+    const me = await this.queryClient
+      .fetchQuery({ ...getMeOptions(), staleTime: 0 })
+      .catch(() => undefined);
+    this.handleMe(me);
+    if (!this.hasRoleChanged) await this.revokeAccess();
   }
 
   private handleConnectivityChange(): void {
@@ -148,7 +169,10 @@ export class Account {
 
   private updateLiveConnection(): void {
     this.liveConnection.setEnabled(
-      this.isRunning && this.hasMembership && onlineManager.isOnline() && focusManager.isFocused(),
+      this.isRunning &&
+        this.member !== null &&
+        onlineManager.isOnline() &&
+        focusManager.isFocused(),
     );
   }
 
