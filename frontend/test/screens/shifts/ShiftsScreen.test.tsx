@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getPresetRange } from '../../../src/domain/periods';
 import type { ShiftFilters } from '../../../src/screens/admin/shifts/ShiftFilterBar';
@@ -10,6 +10,7 @@ import {
   buildExplainedShift,
   buildFlaggedShift,
   buildMe,
+  buildOpenShift,
   buildPage,
   buildUncountedShift,
   FakeApiServer,
@@ -20,6 +21,7 @@ import {
   selectOption,
   SHOP_ID,
 } from '../../support';
+import { buildClose } from '../../sync/fixtures';
 
 async function renderShifts(shifts: ShiftDetailResponse[], params?: ShiftFilters) {
   const api = new FakeApiServer();
@@ -109,5 +111,27 @@ describe('filters', () => {
     await pressButton('Show all shifts');
     await screen.findByText('No shifts yet');
     expect(getLastQuery()).toEqual({});
+  });
+});
+
+describe('the member’s own queued close', () => {
+  async function renderQueuedClose(filters: ShiftFilters): Promise<void> {
+    const shift = buildOpenShift();
+    const phone = await renderShifts([shift], { range: null, ...filters });
+    await screen.findByText(shift.member_name);
+    await phone.setOnline(false);
+    const close = buildClose(shift.client_id, await phone.adapters.photoStore.savePhoto());
+    await act(() => phone.getAccount().queue.enqueueOperation(close));
+  }
+
+  it('replaces the open shift', async () => {
+    await renderQueuedClose({});
+    expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
+    expect(screen.queryByText('Open')).toBeNull();
+  });
+
+  it('is not listed among the open shifts', async () => {
+    await renderQueuedClose({ status: 'open' });
+    expect(await screen.findByText('No shifts match')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DatePicker, IconButton, Text, Touchable } from '../../../components';
-import { addPeriods, getPeriodRange, getToday } from '../../../domain/periods';
+import { addPeriods, getPeriodRange } from '../../../domain/periods';
 import type { IsoDate, Period } from '../../../domain/periods';
 import { useFormat } from '../../../hooks/useFormat';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../../theme';
@@ -11,15 +11,21 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '../../../theme';
 interface PeriodStepperProps extends PropsWithChildren {
   period: Period;
   date: IsoDate;
+  today: IsoDate;
   onChange(date: IsoDate): void;
 }
 
 /** Previous, next and a date picker. `children` go at the end of the line. */
-export function PeriodStepper({ period, date, onChange, children }: PeriodStepperProps): ReactNode {
+export function PeriodStepper({
+  period,
+  date,
+  today,
+  onChange,
+  children,
+}: PeriodStepperProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const today = getToday();
   const range = getPeriodRange(period, date);
   const rangeLabel = formatDateRange(range);
 

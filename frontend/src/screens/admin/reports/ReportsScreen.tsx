@@ -3,9 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListRow, RowGroup, Screen, SegmentedControl } from '../../../components';
-import { getPeriodRange, getToday, type Period } from '../../../domain/periods';
+import { getPeriodRange, type IsoDate, type Period } from '../../../domain/periods';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useReport } from '../../../hooks/useReports';
+import { useToday } from '../../../hooks/useToday';
 import { PeriodStepper } from './PeriodStepper';
 import { ReportChartCard } from './ReportChartCard';
 import { ReportQueryState } from './ReportQueryState';
@@ -20,7 +21,10 @@ export function ReportsScreen(): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [period, setPeriod] = useState<Period>('month');
-  const [date, setDate] = useState(getToday);
+  const today = useToday();
+  // Null follows the current day.
+  const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
+  const date = pickedDate ?? today;
   const [shopId, setShopId] = useState<string | null>(null);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const range = getPeriodRange(period, date);
@@ -45,7 +49,12 @@ export function ReportsScreen(): ReactNode {
         value={period}
         onChange={setPeriod}
       />
-      <PeriodStepper period={period} date={date} onChange={setDate}>
+      <PeriodStepper
+        period={period}
+        date={date}
+        today={today}
+        onChange={(value) => setPickedDate(value === today ? null : value)}
+      >
         <ShopFilter value={shopId} onChange={setShopId} />
       </PeriodStepper>
       <ReportQueryState query={query}>

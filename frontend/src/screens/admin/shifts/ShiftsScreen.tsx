@@ -2,16 +2,17 @@ import { CommonActions, useNavigation, useRoute, type RouteProp } from '@react-n
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Notice, PagedList, Screen } from '../../../components';
-import { getPresetRange } from '../../../domain/periods';
+import { EmptyState, Notice, PagedList, QueryFallback, Screen } from '../../../components';
+import { getIsoDate, getPresetRange } from '../../../domain/periods';
 import { useFormat } from '../../../hooks/useFormat';
 import { useReviewQueue } from '../../../hooks/useReviewQueue';
-import { useShifts } from '../../../hooks/useShifts';
 import { useToday } from '../../../hooks/useToday';
 import type { AdminTabParamList } from '../../../navigation/types';
 import { useReviewTexts } from '../review/useReviewTexts';
+import { QueuedShiftRow } from './QueuedShiftRow';
 import { ShiftFilterBar, type ShiftFilters } from './ShiftFilterBar';
 import { ShiftRow } from './ShiftRow';
+import { useShiftEntries } from './useShiftEntries';
 
 const NO_FILTERS: ShiftFilters = {
   range: null,
@@ -60,13 +61,7 @@ export function ShiftsScreen(): ReactNode {
   const today = useToday();
   const { range = getPresetRange('thisMonth', today) } = params;
   const filters = { ...params, range };
-  const { query, items, dropLaterPages } = useShifts({
-    shop_id: filters.shopId,
-    member_id: filters.memberId,
-    status: filters.status,
-    start_date: range?.startDate,
-    end_date: range?.endDate,
-  });
+  const { query, entries, dropLaterPages } = useShiftEntries(filters);
 
   function changeFilters(changedFilters: ShiftFilters): void {
     navigation.dispatch(CommonActions.setParams(changedFilters));
@@ -76,10 +71,10 @@ export function ShiftsScreen(): ReactNode {
     <Screen title={t('common.tabs.Shifts')} scrollable={false}>
       <PagedList
         query={query}
-        items={items}
+        items={entries}
         dropLaterPages={dropLaterPages}
-        getKey={(shift) => shift.id}
-        getSectionTitle={(shift) => formatRelativeDate(shift.work_date)}
+        getKey={(entry) => entry.clientId}
+        getSectionTitle={(entry) => formatRelativeDate(getIsoDate(entry.clockInAt))}
         offlineTitle={t('shifts.list.offlineTitle')}
         header={
           <>
@@ -94,12 +89,25 @@ export function ShiftsScreen(): ReactNode {
             )}
           </>
         }
-        renderItem={(shift) => (
-          <ShiftRow
-            shift={shift}
-            onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
-          />
-        )}
+        renderItem={(entry) =>
+          entry.source === 'queue' ? (
+            <QueuedShiftRow
+              operation={entry.operation}
+              onPress={() => navigation.navigate('SyncQueue')}
+            />
+          ) : (
+            <ShiftRow
+              shift={entry.shift}
+              onPress={() => navigation.navigate('ShiftDetail', { shiftId: entry.shift.id })}
+            />
+          )
+        }
+        footer={
+          !query.data &&
+          entries.length > 0 && (
+            <QueryFallback query={query} offlineTitle={t('shifts.list.offlineTitle')} />
+          )
+        }
         empty={
           <ShiftsEmptyState filters={filters} onClearFilters={() => changeFilters(NO_FILTERS)} />
         }

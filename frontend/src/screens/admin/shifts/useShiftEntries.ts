@@ -1,0 +1,33 @@
+import { getIsoDate, isDateInRange } from '../../../domain/periods';
+import { useSession } from '../../../hooks/useMe';
+import { useShifts } from '../../../hooks/useShifts';
+import { useSyncQueue } from '../../../hooks/useSyncQueue';
+import { mergeHistoryEntries, type HistoryEntry } from '../../employee/history/historyEntries';
+import type { ShiftFilters } from './ShiftFilterBar';
+
+/** The server's shifts that match the filters, merged with the member's own queued ones. */
+export function useShiftEntries({ shopId, memberId, status, range }: ShiftFilters) {
+  const { member } = useSession();
+  const { operations } = useSyncQueue();
+  const { query, items, dropLaterPages } = useShifts({
+    shop_id: shopId,
+    member_id: memberId,
+    status,
+    start_date: range?.startDate,
+    end_date: range?.endDate,
+  });
+
+  function isMatch(entry: HistoryEntry): boolean {
+    if (entry.source === 'server') return true;
+    // A queued close has no status until the server has computed its difference.
+    const queuedStatus = entry.operation.kind === 'clock_in' ? 'open' : null;
+    return (
+      (!shopId || shopId === entry.operation.shopId) &&
+      (!memberId || memberId === member.id) &&
+      (!status || status === queuedStatus) &&
+      (!range || isDateInRange(getIsoDate(entry.clockInAt), range))
+    );
+  }
+
+  return { query, dropLaterPages, entries: mergeHistoryEntries(items, operations).filter(isMatch) };
+}
