@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { api, expect, getDateDaysAgo, openLatestShift, openOwnShift, test } from './support';
+import {
+  api,
+  expect,
+  getDateDaysAgo,
+  getTimeHoursAgo,
+  openLatestShift,
+  openOwnShift,
+  test,
+} from './support';
 
 const MISTYPED_CLOSE = { commission_srd: '5250', balance_srd: '2500', counted_srd: '2500' };
 
@@ -75,4 +83,32 @@ test('shows the employee why a correction was rejected', async ({
   await expect(employeePage.getByTestId('correction-request')).toContainText('Rejected');
   await expect(employeePage.getByText('Reason for rejecting: The sheet says 5,250')).toBeVisible();
   await expect(employeePage.getByRole('group', { name: 'Commission 5,250.00' })).toBeVisible();
+});
+
+test('explains an overage with the takings of the uncounted shift before it', async ({
+  owner,
+  employee,
+  openApp,
+  t,
+}) => {
+  const forgottenShift = await employee.clockIn({ clock_in_at: getTimeHoursAgo(60) });
+  await api.forceCloseShift({
+    client: owner.client,
+    path: { shift_id: forgottenShift.id },
+    body: { clock_out_at: getTimeHoursAgo(52) },
+  });
+  await employee.workShift({
+    clock_in_at: getTimeHoursAgo(36),
+    clock_out_at: getTimeHoursAgo(28),
+    balance_srd: '1000',
+    counted_srd: '1500',
+  });
+  const page = await openApp(owner);
+  await page.getByRole('button', { name: '1 flagged at Centrum' }).click();
+
+  await page.getByRole('button', { name: t('shifts.detail.recordTakings') }).click();
+  await page.getByLabel('Amount').fill('500');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
 });

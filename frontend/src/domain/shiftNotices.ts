@@ -1,6 +1,8 @@
 import { differenceInMilliseconds, hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
 
 import type { ShiftDetailResponse } from '../services/api';
+import { parseDecimal } from './money';
+import { getServerTimeMs } from './serverClock';
 
 const LONG_OPEN_DURATION_MS = hoursToMilliseconds(12);
 const MAX_RECEIPT_DELAY_MS = minutesToMilliseconds(5);
@@ -24,7 +26,7 @@ export function getShiftNotices(shift: ShiftDetailResponse): ShiftNotice[] {
   const conditions: Record<ShiftNotice, boolean> = {
     open_too_long:
       shift.status === 'open' &&
-      differenceInMilliseconds(Date.now(), shift.clock_in_at) > LONG_OPEN_DURATION_MS,
+      differenceInMilliseconds(getServerTimeMs(), shift.clock_in_at) > LONG_OPEN_DURATION_MS,
     force_closed: shift.force_closed && shift.counted_at === null,
     late_count: shift.force_closed && shift.counted_at !== null,
     reconciled_after_review: reason === 'reconciled_after_review',
@@ -36,6 +38,12 @@ export function getShiftNotices(shift: ShiftDetailResponse): ShiftNotice[] {
     overlapping: shift.overlapping,
   };
   return (Object.keys(conditions) as ShiftNotice[]).filter((notice) => conditions[notice]);
+}
+
+/** An overage after an uncounted shift is probably the takings of that shift. */
+export function hasUnrecordedTakings(shift: ShiftDetailResponse): boolean {
+  const isOver = parseDecimal(shift.adjusted_difference_srd ?? '0') > 0;
+  return shift.follows_uncounted_shift && shift.has_discrepancy && isOver;
 }
 
 /** Returns `receivedAt` when it is more than 5 minutes after `occurredAt`, and null otherwise. */

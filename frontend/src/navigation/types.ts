@@ -40,7 +40,8 @@ export type RootStackParamList = {
   /** `movementId` opens the sheet of that cash movement. */
   ReviewQueue: { movementId?: string } | undefined;
   CashBook: { shopId: string };
-  CashMovementForm: { shopId: string; isStartingCash?: boolean };
+  /** `takingsCountedAt` is the time of a count that held the takings of an uncounted shift. */
+  CashMovementForm: { shopId: string; isStartingCash?: boolean; takingsCountedAt?: string };
   /** `expenseId` edits that expense; `repeatExpenseId` prefills a new one from it. */
   ExpenseForm:
     | { expenseId?: string; repeatExpenseId?: string; shopId?: string; capturedFileName?: string }

@@ -21,6 +21,8 @@ export const auth = {
     title: 'Create your business',
     businessName: 'Business name',
     shopName: 'First shop',
+    ownName: 'Your name (optional)',
+    ownNameHelp: 'Your staff see it beside your corrections.',
     currency: 'All amounts are in Surinamese dollars (SRD).',
     submit: 'Create business',
     inviteTitle: 'Do you work for a shop?',

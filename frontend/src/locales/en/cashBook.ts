@@ -21,6 +21,8 @@ export const cashBook = {
     ownUnconfirmedHint: 'You recorded this, so the owner or another manager confirms it.',
     ownFloatHint: 'This affects your own count. Only the owner or another manager can void it.',
     fromAdjustment: 'Recorded with an adjustment to a count.',
+    paymentHint:
+      'Was it a payment? Also add it as an expense, with “Paid from the till” off, or the cash is taken out twice.',
     openExpense: 'Open expense',
     confirmed: 'Cash movement confirmed',
     voidTitle: 'Void this cash movement?',
@@ -32,11 +34,13 @@ export const cashBook = {
     type: 'What happened?',
     typeHints: {
       cash_in: 'Money added, such as change',
-      cash_out: 'Money taken out, such as for the safe',
+      cash_out: 'Money taken out, for the safe or a payment',
       bank_deposit: 'Money taken to the bank',
     },
     startingCashNote: 'Starting cash',
     startingCashHint: 'The money that is in the till before the first shift.',
+    takingsNote: 'Takings of an uncounted shift',
+    takingsHint: 'The system balance of the shift that was not counted, from its sheet.',
     confirmationHint: 'This counts at once. The owner or a manager confirms it later.',
     expenseHint: 'Paid for something? Add it as an expense, so that it counts in the result.',
     saved: 'Saved in the cash book',

@@ -24,6 +24,7 @@ export const shifts = {
     reviewedAt: 'Reviewed {{time}}',
     clockInReceivedAt: 'Clock-in received {{time}}',
     closeReceivedAt: 'Count received {{time}}',
+    recordTakings: 'Record those takings',
     markReviewed: 'Mark reviewed',
     markedReviewed: 'Marked as reviewed',
     ownShift: 'The owner or another manager handles your own shifts.',

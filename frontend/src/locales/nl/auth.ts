@@ -23,6 +23,8 @@ export const auth: typeof english = {
     title: 'Maak uw bedrijf aan',
     businessName: 'Naam van het bedrijf',
     shopName: 'Eerste winkel',
+    ownName: 'Uw naam (niet verplicht)',
+    ownNameHelp: 'Uw personeel ziet die bij uw correcties.',
     currency: 'Alle bedragen zijn in Surinaamse dollars (SRD).',
     submit: 'Bedrijf aanmaken',
     inviteTitle: 'Werkt u in een winkel?',

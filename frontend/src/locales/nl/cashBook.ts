@@ -23,6 +23,8 @@ export const cashBook: typeof english = {
     ownFloatHint:
       'Dit raakt uw eigen telling. Alleen de eigenaar of een andere manager kan het ongeldig maken.',
     fromAdjustment: 'Geboekt bij een correctie op een telling.',
+    paymentHint:
+      'Was het een betaling? Voeg die ook toe als uitgave, met ‘Uit de kas betaald’ uit. Anders gaat het geld er twee keer af.',
     openExpense: 'Uitgave openen',
     confirmed: 'Kasboeking bevestigd',
     voidTitle: 'Deze kasboeking ongeldig maken?',
@@ -34,11 +36,13 @@ export const cashBook: typeof english = {
     type: 'Wat is er gebeurd?',
     typeHints: {
       cash_in: 'Geld erbij, zoals wisselgeld',
-      cash_out: 'Geld eruit, zoals voor de kluis',
+      cash_out: 'Geld eruit, voor de kluis of een betaling',
       bank_deposit: 'Geld naar de bank gebracht',
     },
     startingCashNote: 'Startgeld',
     startingCashHint: 'Het geld dat voor de eerste shift in de kas zit.',
+    takingsNote: 'Opbrengst van een niet getelde shift',
+    takingsHint: 'Het saldo van de shift die niet is geteld, volgens de commissiestaat.',
     confirmationHint: 'Dit telt meteen mee. De eigenaar of een manager bevestigt het later.',
     expenseHint: 'Iets betaald? Voeg het toe als uitgave, zodat het meetelt in het resultaat.',
     saved: 'Opgeslagen in het kasboek',

@@ -27,6 +27,7 @@ export const shifts: typeof english = {
     clockInReceivedAt: 'Inkloktijd ontvangen {{time}}',
     closeReceivedAt: 'Telling ontvangen {{time}}',
     markReviewed: 'Afvinken',
+    recordTakings: 'Die opbrengst boeken',
     markedReviewed: 'De shift is gecontroleerd',
     ownShift: 'De eigenaar of een andere manager behandelt uw eigen shifts.',
   },

@@ -12,14 +12,24 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { AuthLayout } from './AuthLayout';
 import { InviteCheckCard } from './InviteCheckCard';
 
-const formSchema = z.object({ name: nameSchema, shop_name: nameSchema });
+/** Without a name, the server derives one from the e-mail address. */
+const optionalNameSchema = z
+  .string()
+  .transform((name) => name.trim() || undefined)
+  .pipe(nameSchema.optional());
+
+const formSchema = z.object({
+  name: nameSchema,
+  shop_name: nameSchema,
+  display_name: optionalNameSchema,
+});
 
 export function CreateBusinessScreen(): ReactNode {
   const { t } = useTranslation();
   const createBusiness = useCreateBusiness();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name: '', shop_name: '' },
+    defaultValues: { name: '', shop_name: '', display_name: '' },
   });
   const { onSubmit, isSubmitting, errorMessage } = useSubmit(form, (body) =>
     createBusiness.mutateAsync({ body }),
@@ -46,6 +56,16 @@ export function CreateBusinessScreen(): ReactNode {
           helperText={t('auth.createBusiness.currency')}
           icon="storefront-outline"
           autoCapitalize="words"
+          onNext={() => form.setFocus('display_name')}
+        />
+        <TextField
+          control={form.control}
+          name="display_name"
+          label={t('auth.createBusiness.ownName')}
+          helperText={t('auth.createBusiness.ownNameHelp')}
+          icon="account-outline"
+          autoCapitalize="words"
+          autoComplete="name"
           onDone={onSubmit}
         />
         {errorMessage && <Notice tone="error" message={errorMessage} />}

@@ -24,7 +24,7 @@ import {
   useSubmit,
 } from '../../components';
 import { serializeDecimal } from '../../domain/money';
-import { getToday } from '../../domain/periods';
+import { getIsoDate, getToday } from '../../domain/periods';
 import { useEnqueueCashMovement } from '../../hooks/useEnqueue';
 import { useSession } from '../../hooks/useMe';
 import type { RootScreenProps } from '../../navigation/types';
@@ -44,23 +44,26 @@ const formSchema = tillTimeSchema.extend({
 });
 
 export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementForm'>): ReactNode {
-  const { shopId, isStartingCash } = route.params;
+  const { shopId, isStartingCash, takingsCountedAt } = route.params;
   const { t } = useTranslation();
   const { role, shops } = useSession();
   const enqueueMovement = useEnqueueCashMovement();
   const [clientId] = useState(randomUUID);
   const isEmployee = role === 'employee';
+  const date = takingsCountedAt ? getIsoDate(takingsCountedAt) : getToday();
+  const purpose = (isStartingCash && 'startingCash') || (takingsCountedAt && 'takings');
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      movementType: isStartingCash ? 'cash_in' : '',
+      movementType: purpose ? 'cash_in' : '',
       amount: '',
-      note: isStartingCash ? t('cashBook.form.startingCashNote') : '',
+      note: purpose ? t(`cashBook.form.${purpose}Note`) : '',
       ...createTillTimeValues(),
+      timeChoice: takingsCountedAt ?? '',
     },
   });
   const values = useWatch({ control: form.control, compute: (current) => current });
-  const tillTime = useTillTime({ values, shopId, date: getToday(), enabled: !isEmployee });
+  const tillTime = useTillTime({ values, shopId, date, enabled: !isEmployee });
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   const submission = useSubmit(form, async ({ movementType, amount, note }) => {
@@ -100,7 +103,7 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
       }
     >
       <Card gap={spacing.gutter}>
-        {!isStartingCash && (
+        {!purpose && (
           <Controller
             control={form.control}
             name="movementType"
@@ -134,8 +137,8 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
           control={form.control}
           name="amount"
           label={t('common.fields.amount')}
-          helperText={isStartingCash ? t('cashBook.form.startingCashHint') : undefined}
-          autoFocus={isStartingCash}
+          helperText={purpose && t(`cashBook.form.${purpose}Hint`)}
+          autoFocus={Boolean(purpose)}
           onNext={() => form.setFocus('note')}
         />
         <TextField control={form.control} name="note" label={t('common.fields.note')} />
@@ -148,7 +151,7 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
             label={t('cashBook.time.label')}
             tillTime={tillTime}
             shopId={shopId}
-            date={getToday()}
+            date={date}
           />
         </FormProvider>
       )}

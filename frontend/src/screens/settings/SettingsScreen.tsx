@@ -24,6 +24,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   const { email, member, business, role } = useSession();
   const operationCount = useSyncQueue().operations.length;
   const hasUnsentWork = operationCount > 0;
+  const isAdmin = role !== 'employee';
 
   return (
     <Screen title={t('settings.title')}>
@@ -32,6 +33,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           leading={<Avatar name={member.display_name} />}
           title={member.display_name}
           subtitle={`${email}\n${t(`common.roles.${role}`)} · ${business.name}`}
+          chevron={isAdmin}
+          onPress={
+            isAdmin ? () => navigation.navigate('MemberForm', { memberId: member.id }) : undefined
+          }
         />
       </RowGroup>
       <PreferencesSection />
@@ -55,7 +60,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           chevron
           onPress={() => navigation.navigate('SyncQueue')}
         />
-        {role !== 'employee' && (
+        {isAdmin && (
           <ListRow
             leading={<IconCircle icon="clipboard-text-clock-outline" />}
             title={t('settings.auditLog.title')}

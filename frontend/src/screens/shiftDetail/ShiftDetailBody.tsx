@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Notice, PhotoRow, RowGroup, Text } from '../../components';
-import { getShiftNotices } from '../../domain/shiftNotices';
+import { Button, Card, Notice, PhotoRow, RowGroup, Text } from '../../components';
+import { getShiftNotices, hasUnrecordedTakings } from '../../domain/shiftNotices';
 import { canSupervise } from '../../domain/shiftPermissions';
 import { useSession } from '../../hooks/useMe';
 import { usePhotoSource } from '../../hooks/usePhoto';
@@ -19,7 +19,7 @@ export function ShiftDetailBody({ shift }: { shift: ShiftDetailResponse }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, role } = useSession();
-  const { sheet_photo_id: photoId } = shift;
+  const { sheet_photo_id: photoId, counted_at: countedAt } = shift;
   const thumbnailSource = usePhotoSource(photoId, 'thumbnail');
   const photoTitle = t('shifts.detail.sheetPhoto');
   const isSupervisor = canSupervise(member, shift.member_id);
@@ -36,6 +36,19 @@ export function ShiftDetailBody({ shift }: { shift: ShiftDetailResponse }): Reac
           message={t(`shifts.notices.${notice}`)}
         />
       ))}
+      {isSupervisor && countedAt && hasUnrecordedTakings(shift) && (
+        <Button
+          variant="outlined"
+          icon="cash-plus"
+          label={t('shifts.detail.recordTakings')}
+          onPress={() =>
+            navigation.navigate('CashMovementForm', {
+              shopId: shift.shop_id,
+              takingsCountedAt: countedAt,
+            })
+          }
+        />
+      )}
       {role === 'manager' && !isSupervisor && (
         <Notice tone="info" message={t('shifts.detail.ownShift')} />
       )}

@@ -26,6 +26,14 @@ describe('Create Business', () => {
     ]);
   });
 
+  it('sends the owner’s name when it is filled in', async () => {
+    const { api } = await renderApp({ me: newUser });
+    api.respond('createBusiness', buildBusiness());
+    fireEvent.changeText(await screen.findByLabelText('Your name (optional)'), ' Anand ');
+    await submitNames('Palm Retail', 'Centrum');
+    expect(api.getRequests('createBusiness')[0].body.display_name).toBe('Anand');
+  });
+
   it('explains a blank and an overlong name', async () => {
     await renderApp({ me: newUser });
     await submitNames(' ', 'x'.repeat(61));

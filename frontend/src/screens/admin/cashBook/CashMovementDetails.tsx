@@ -54,6 +54,9 @@ export function CashMovementDetails({
       {movement.adjustment_id && (
         <Text variant="caption">{t('cashBook.movement.fromAdjustment')}</Text>
       )}
+      {movement.movement_type === 'cash_out' && movement.needs_confirmation && (
+        <Text variant="caption">{t('cashBook.movement.paymentHint')}</Text>
+      )}
       {movement.voided && (
         <Notice
           tone="neutral"

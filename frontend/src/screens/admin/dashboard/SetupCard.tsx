@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState } from '../../../components';
 import { useSession } from '../../../hooks/useMe';
 import { useMembers } from '../../../hooks/useMembers';
+import { ShopSheet } from '../staff/ShopSheet';
 
 type SetupStep = 'firstShop' | 'noAssignedShop' | 'inviteStaff';
 
@@ -20,14 +21,14 @@ export function useSetupStep(): SetupStep | null {
 export function SetupCard({ step }: { step: SetupStep }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isShopSheetOpen, setIsShopSheetOpen] = useState(false);
   const states: Record<SetupStep, Pick<ComponentProps<typeof EmptyState>, 'icon' | 'action'>> = {
     firstShop: {
       icon: 'store-plus-outline',
       action: {
         icon: 'plus',
         label: t('dashboard.firstShop.action'),
-        onPress: () =>
-          navigation.navigate('AdminTabs', { screen: 'Staff', params: { section: 'shops' } }),
+        onPress: () => setIsShopSheetOpen(true),
       },
     },
     noAssignedShop: { icon: 'store-outline' },
@@ -48,6 +49,7 @@ export function SetupCard({ step }: { step: SetupStep }): ReactNode {
         message={t(`dashboard.${step}.message`)}
         compact
       />
+      {isShopSheetOpen && <ShopSheet onDismiss={() => setIsShopSheetOpen(false)} />}
     </Card>
   );
 }

@@ -82,6 +82,7 @@ export function MemberForm({ member }: { member?: MemberResponse }): ReactNode {
 
   const { onSubmit, isSubmitting, errorMessage } = useSubmit(form, saveMember);
 
+  const wageHelp = t(permissions.canEditWage ? 'staff.form.wageHelp' : 'staff.form.wageLocked');
   const footer = (
     <>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
@@ -121,7 +122,7 @@ export function MemberForm({ member }: { member?: MemberResponse }): ReactNode {
           name="wage"
           label={t('common.figures.hourlyWage')}
           editable={permissions.canEditWage}
-          helperText={t(permissions.canEditWage ? 'staff.form.wageHelp' : 'staff.form.wageLocked')}
+          helperText={member ? wageHelp : undefined}
         />
       </Card>
       {permissions.canEditShops && (

@@ -19,14 +19,18 @@ export function StaffScreen({
 }: BottomTabScreenProps<AdminTabParamList, 'Staff'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useSession();
+  const { role, activeShops } = useSession();
   const [shopSheet, setShopSheet] = useState<{ shop?: ShopResponse } | null>(null);
   const section = route.params?.section ?? 'people';
 
-  const inviteAction = {
-    label: t('staff.invite'),
-    onPress: () => navigation.navigate('MemberForm'),
-  };
+  // A manager invites into their own shops only.
+  const inviteAction =
+    role === 'owner' || activeShops.length > 0
+      ? {
+          label: t('staff.invite'),
+          onPress: () => navigation.navigate('MemberForm'),
+        }
+      : undefined;
   const addShopAction =
     role === 'owner' ? { label: t('staff.shops.add'), onPress: () => setShopSheet({}) } : undefined;
   const sectionControl = (
