@@ -12,11 +12,9 @@ const MINUTE_MS = 60_000;
 const TWO_HOURS_MS = 120 * MINUTE_MS;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: NOW_MS });
+  jest.setSystemTime(NOW_MS);
   updateClockOffset(NOW_MS, NOW_MS);
 });
-
-afterEach(() => jest.useRealTimers());
 
 it.each([TWO_HOURS_MS, -TWO_HOURS_MS])('follows a server clock that is %d ms ahead', (skewMs) => {
   updateClockOffset(NOW_MS, NOW_MS + skewMs);

@@ -29,7 +29,7 @@ describe('Create Business', () => {
   it('sends the owner’s name when it is filled in', async () => {
     const { api } = await renderApp({ me: newUser });
     api.respond('createBusiness', buildBusiness());
-    fireEvent.changeText(await screen.findByLabelText('Your name (optional)'), ' Anand ');
+    await fillField('Your name (optional)', ' Anand ');
     await submitNames('Palm Retail', 'Centrum');
     expect(api.getRequests('createBusiness')[0].body.display_name).toBe('Anand');
   });

@@ -166,12 +166,9 @@ it('copies the report text', async () => {
 
 it('moves on to the new day at midnight', async () => {
   const { api } = await renderReports();
-  fireEvent.press(screen.getByRole('radio', { name: 'Day' }));
+  await selectOption('Day');
   const tomorrow = addPeriods('day', getToday(), 1);
 
-  const dateNow = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`${tomorrow}T03:00:00Z`));
-  await waitFor(() => expect(api.getRequests('getReport').at(-1)?.query.date).toBe(tomorrow), {
-    timeout: 5000,
-  });
-  dateNow.mockRestore();
+  jest.setSystemTime(Date.parse(`${tomorrow}T03:00:00Z`));
+  await waitFor(() => expect(api.getRequests('getReport').at(-1)?.query.date).toBe(tomorrow));
 });
