@@ -61,6 +61,8 @@ class ShiftQuery(PageQuery):
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
     status: ShiftStatus | None = None
+    has_discrepancy: bool | None = None
+    review_reason: ReviewReason | None = None
 
 
 class ShiftResponse(ResponseModel):

@@ -35,6 +35,20 @@ async def test_explained_shift_has_no_red_badge(owner, reconciled_shift):
     assert (await owner.fetch("/dashboard"))["shops"][0]["flagged_shift_count"] == 0
 
 
+async def test_explained_shift_is_listed_apart_from_flagged_shifts(owner, reconciled_shift):
+    (shift,) = await owner.list_items("/shifts", review_reason="explained")
+    assert shift["id"] == reconciled_shift["id"]
+    assert await owner.list_items("/shifts", review_reason="flagged") == []
+
+
+async def test_closed_shift_that_turns_red_is_listed_as_flagged(owner):
+    closed_shift = await owner.work_hours("09:00", "12:00", "500", balance_srd="500")
+    await owner.create_movement("cash_in", "100", occurred_at=get_time("08:00"))
+    (shift,) = await owner.list_items("/shifts", review_reason="flagged")
+    assert shift["id"] == closed_shift["id"]
+    assert await owner.list_items("/shifts", status="closed", has_discrepancy=False) == []
+
+
 async def test_late_movement_adjusts_only_the_next_count(owner):
     await owner.work_hours("06:00", "08:00", "2510")
     shifts = [await owner.work_hours("09:00", "12:00", "510"), await owner.work_shift("510")]

@@ -3,6 +3,7 @@ import { parseDecimal } from './money';
 import { isWithinTolerance } from './shiftTotals';
 
 export type ShiftDisplayStatus = ShiftResponse['status'] | 'explained' | 'not_counted';
+export type ShiftStatusFilter = Exclude<ShiftDisplayStatus, 'not_counted'>;
 export type DifferenceColor = 'error' | 'warning' | 'onSurface';
 
 export function getShiftDisplayStatus(shift: ShiftResponse): ShiftDisplayStatus {

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DateRange } from '../domain/periods';
-import type { ShiftStatus } from '../services/api';
+import type { ShiftStatusFilter } from '../domain/shiftStatus';
 import type { ClosingShift } from '../services/sync/closeDrafts';
 
 export type EmployeeTabParamList = {
@@ -14,7 +14,7 @@ export type AdminTabParamList = {
   Dashboard: undefined;
   /** `range` is this month when absent and all dates when null. */
   Shifts:
-    | { shopId?: string; memberId?: string; status?: ShiftStatus; range?: DateRange | null }
+    | { shopId?: string; memberId?: string; status?: ShiftStatusFilter; range?: DateRange | null }
     | undefined;
   /** `range` as in `Shifts`. */
   Expenses: { shopId?: string; range?: DateRange | null } | undefined;

@@ -93,7 +93,7 @@ describe('filters', () => {
     const { getLastQuery } = await renderShifts([], { range: null });
     await pressButton('Status: All statuses');
     await selectOption('Flagged');
-    await waitFor(() => expect(getLastQuery()).toEqual({ status: 'flagged' }));
+    await waitFor(() => expect(getLastQuery()).toEqual({ review_reason: 'flagged' }));
   });
 
   it('removes one filter and keeps the others', async () => {

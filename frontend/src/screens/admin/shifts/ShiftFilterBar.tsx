@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateRangeFilter, FilterBar, FilterChip } from '../../../components';
+import type { ShiftStatusFilter } from '../../../domain/shiftStatus';
 import { useSession } from '../../../hooks/useMe';
 import { useMembers } from '../../../hooks/useMembers';
 import type { AdminTabParamList } from '../../../navigation/types';
-import type { ShiftStatus } from '../../../services/api';
 
 export type ShiftFilters = NonNullable<AdminTabParamList['Shifts']>;
 
-const STATUSES: ShiftStatus[] = ['open', 'closed', 'flagged', 'reviewed'];
+const STATUSES: ShiftStatusFilter[] = ['open', 'closed', 'flagged', 'explained', 'reviewed'];
 
 interface ShiftFilterBarProps {
   filters: ShiftFilters;

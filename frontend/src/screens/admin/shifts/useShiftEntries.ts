@@ -1,9 +1,20 @@
 import { getIsoDate, isDateInRange } from '../../../domain/periods';
+import type { ShiftStatusFilter } from '../../../domain/shiftStatus';
 import { useSession } from '../../../hooks/useMe';
 import { useShifts } from '../../../hooks/useShifts';
 import { useSyncQueue } from '../../../hooks/useSyncQueue';
+import type { ListShiftsData } from '../../../services/api';
 import { mergeHistoryEntries, type HistoryEntry } from '../../employee/history/historyEntries';
 import type { ShiftFilters } from './ShiftFilterBar';
+
+/** A filter follows the badge, which reconciliation can change while `status` stays. */
+const STATUS_QUERIES: Record<ShiftStatusFilter, ListShiftsData['query']> = {
+  open: { status: 'open' },
+  closed: { status: 'closed', has_discrepancy: false },
+  flagged: { review_reason: 'flagged' },
+  explained: { review_reason: 'explained' },
+  reviewed: { status: 'reviewed' },
+};
 
 /** The server's shifts that match the filters, merged with the member's own queued ones. */
 export function useShiftEntries({ shopId, memberId, status, range }: ShiftFilters) {
@@ -12,7 +23,7 @@ export function useShiftEntries({ shopId, memberId, status, range }: ShiftFilter
   const { query, items, dropLaterPages } = useShifts({
     shop_id: shopId,
     member_id: memberId,
-    status,
+    ...(status && STATUS_QUERIES[status]),
     start_date: range?.startDate,
     end_date: range?.endDate,
   });
