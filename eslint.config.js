@@ -7,6 +7,8 @@ module.exports = defineConfig([
   {
     files: ['frontend/index.ts', 'frontend/src/**'],
     rules: {
+      // Metro bundles every module that a package's index exports.
+      'no-restricted-imports': ['error', 'date-fns', 'date-fns-tz'],
       'import/no-restricted-paths': [
         'error',
         {

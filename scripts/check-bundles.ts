@@ -1,4 +1,4 @@
-/** Exports the Android and iOS bundles, prints their sizes and fails if one holds a dev/ file. */
+/** Exports the Android and iOS bundles, and fails if one holds a dev/ file or is too large. */
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -11,6 +11,8 @@ const OUTPUT_DIRECTORY = path.join(FRONTEND_DIRECTORY, 'dist');
 /** A source map names files by their path from the repository root. */
 const APP_SOURCE = '/frontend/src/App.tsx';
 const DEV_SOURCE_PREFIX = '/dev/';
+
+const MAX_BUNDLE_BYTES = 6e6;
 
 type Platform = (typeof PLATFORMS)[number];
 type PlatformFiles = { bundle: string; assets: { path: string; ext: string }[] };
@@ -38,6 +40,11 @@ function checkBundle(platform: Platform, { bundle, assets }: PlatformFiles): voi
   const devSources = sources.filter((source) => source.startsWith(DEV_SOURCE_PREFIX));
   if (devSources.length > 0) {
     exitWithError(`The ${platform} bundle holds files from dev/: ${devSources.join(', ')}`);
+  }
+  if (statSync(path.join(OUTPUT_DIRECTORY, bundle)).size > MAX_BUNDLE_BYTES) {
+    exitWithError(
+      `The ${platform} bundle of ${formatTotalSize([bundle])} exceeds ${MAX_BUNDLE_BYTES} bytes.`,
+    );
   }
   const fonts = assets.filter(({ ext }) => ext === 'ttf').map((asset) => asset.path);
   console.log(

@@ -1,4 +1,8 @@
-import { addHours, differenceInMilliseconds, isAfter, min, startOfMinute } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { isAfter } from 'date-fns/isAfter';
+import { min } from 'date-fns/min';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { combineDateAndTime, type IsoDate, type TimeOfDay } from './periods';
 import { getServerTimeMs } from './serverClock';

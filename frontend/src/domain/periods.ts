@@ -1,16 +1,14 @@
-import {
-  addDays,
-  addMonths,
-  addWeeks,
-  differenceInCalendarDays,
-  endOfISOWeek,
-  endOfMonth,
-  format,
-  parseISO,
-  startOfISOWeek,
-  startOfMonth,
-} from 'date-fns';
-import { getTimezoneOffset } from 'date-fns-tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 import { getServerTimeMs } from './serverClock';
 

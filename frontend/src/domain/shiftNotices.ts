@@ -1,4 +1,6 @@
-import { differenceInMilliseconds, hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { ShiftDetailResponse } from '../services/api';
 import { parseDecimal } from './money';

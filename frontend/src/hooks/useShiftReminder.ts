@@ -1,4 +1,5 @@
-import { addHours, isFuture } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { isFuture } from 'date-fns/isFuture';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
