@@ -61,6 +61,7 @@ function Tab({ name, isFocused, badgeCount, badgeColor, onPress }: TabProps): Re
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -107,6 +108,7 @@ export function PillTabBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  label: { maxWidth: '94%' },
   pressed: { opacity: 0.6 },
   pill: { width: 56, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   badge: {

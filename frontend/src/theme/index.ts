@@ -1,5 +1,6 @@
 export * from './banknoteColors';
 export * from './colors';
+export * from './fontScale';
 export * from './themes';
 export * from './tokens';
 export * from './typography';

@@ -1,11 +1,11 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsLargeFont } from '../../theme';
 
 /** Lays buttons out side by side, or stacked when the font is enlarged. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
-  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const isStacked = useIsLargeFont();
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       {Children.map(

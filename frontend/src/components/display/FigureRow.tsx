@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ColorRole } from '../../theme';
+import { spacing, useIsLargeFont, type ColorRole } from '../../theme';
 import { Text } from './Text';
 
 interface FigureRowProps {
@@ -27,10 +27,15 @@ export function FigureRow({
   action,
   testID,
 }: FigureRowProps): ReactNode {
+  const isLargeFont = useIsLargeFont();
   return (
     <View accessible={!action} testID={testID}>
-      <View style={styles.row}>
-        <Text bold={bold} color={bold ? 'onSurface' : 'onSurfaceVariant'} style={styles.label}>
+      <View style={[styles.row, isLargeFont && styles.wrappingRow]}>
+        <Text
+          bold={bold}
+          color={bold ? 'onSurface' : 'onSurfaceVariant'}
+          style={isLargeFont ? styles.wrappingLabel : styles.label}
+        >
           {label}
         </Text>
         {action}
@@ -39,7 +44,7 @@ export function FigureRow({
           color={valueColor}
           strikethrough={strikethrough}
           align="right"
-          style={styles.value}
+          style={isLargeFont ? styles.wrappingValue : styles.value}
         >
           {value}
         </Text>
@@ -54,7 +59,10 @@ export function FigureRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.gap },
   label: { flex: 1 },
   value: { maxWidth: '65%' },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrappingLabel: { flexGrow: 1, flexShrink: 1 },
+  wrappingValue: { flexShrink: 1 },
 });

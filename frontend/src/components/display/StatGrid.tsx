@@ -10,13 +10,16 @@ export interface Stat {
   color?: ColorRole;
 }
 
-const MAX_THREE_COLUMN_LENGTH = 10;
+/** The characters of a value that fit across a card on a 360 dp screen at the default font size. */
+const LINE_LENGTH = 30;
+const MIN_CELL_LENGTH = 7;
 
 /** Three columns, or fewer when the font is enlarged or a value is long. */
 export function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const hasLongValue = stats.some(({ value }) => value.length > MAX_THREE_COLUMN_LENGTH);
-  const columnCount = 3 - Number(hasLongValue) - Number(fontScale > 1.2);
+  const cellLength = Math.max(MIN_CELL_LENGTH, ...stats.map(({ value }) => value.length));
+  const fittingCount = Math.floor(LINE_LENGTH / (cellLength * fontScale));
+  const columnCount = Math.max(1, Math.min(fittingCount, fontScale > 1.2 ? 2 : 3));
   return (
     <View style={styles.grid}>
       {stats.map(({ label, value, color }) => (

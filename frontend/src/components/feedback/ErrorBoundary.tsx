@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../../theme';
 import { EmptyState } from './EmptyState';
@@ -9,7 +9,10 @@ function CrashMessage({ onReset }: { onReset(): void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+    <ScrollView
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={styles.content}
+    >
       <EmptyState
         icon="alert-outline"
         tone="warning"
@@ -17,7 +20,7 @@ function CrashMessage({ onReset }: { onReset(): void }): ReactNode {
         message={t('common.crash.message')}
         action={{ label: t('common.crash.restart'), onPress: onReset }}
       />
-    </View>
+    </ScrollView>
   );
 }
 
@@ -35,4 +38,4 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
   }
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

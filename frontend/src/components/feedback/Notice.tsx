@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, TONE_COLORS, useAppTheme, type Tone } from '../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+  TONE_COLORS,
+  useAppTheme,
+  useIsLargeFont,
+  type Tone,
+} from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -36,17 +44,25 @@ export function Notice({
   const { colors } = useAppTheme();
   const { background, foreground } = TONE_COLORS[tone];
   const style = [styles.notice, banner && styles.banner, { backgroundColor: colors[background] }];
+  const isStacked = useIsLargeFont();
+  const textProps = {
+    variant: 'label',
+    color: foreground,
+    maxFontSizeMultiplier: banner ? MAX_BAR_FONT_SCALE : undefined,
+  } as const;
   const content = (
     <>
       <Icon name={icon} color={foreground} />
-      <Text variant="label" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {value ? (
-        <Text variant="label" bold color={foreground} align="right" style={styles.value}>
-          {value}
+      <View style={[styles.body, !isStacked && styles.inlineBody]}>
+        <Text {...textProps} style={!isStacked && styles.message}>
+          {message}
         </Text>
-      ) : null}
+        {value ? (
+          <Text {...textProps} bold align="right" style={!isStacked && styles.value}>
+            {value}
+          </Text>
+        ) : null}
+      </View>
     </>
   );
   return onPress ? (
@@ -72,6 +88,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   banner: { borderRadius: 0, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  body: { flex: 1 },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1 },
   value: { maxWidth: '55%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, spacing, useAppTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, spacing, useAppTheme } from '../../theme';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 
@@ -51,7 +51,14 @@ export function Chip({
           pressed && styles.pressed,
         ]}
       >
-        <Text variant="label" bold={selected} color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          bold={selected}
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

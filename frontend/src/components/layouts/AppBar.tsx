@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useAppTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, spacing, useAppTheme } from '../../theme';
 import { IconButton, type IconButtonProps } from '../buttons/IconButton';
 import { Text } from '../display/Text';
 
@@ -26,6 +26,7 @@ export function AppBar({ title, leadingAction, actions, children }: AppBarProps)
           variant="heading"
           color="onAppBar"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.title, !leadingAction && styles.indented]}
         >
           {title}

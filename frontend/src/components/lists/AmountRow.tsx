@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsLargeFont } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../display/Text';
 import { Column } from '../layouts/Row';
@@ -10,6 +10,7 @@ import { Column } from '../layouts/Row';
 const MIN_TEXT_WIDTH = 120;
 
 interface AmountRowProps {
+  /** A decorative icon, left out when the text needs its width. */
   leading: ReactNode;
   title: string;
   amount: string;
@@ -40,10 +41,11 @@ export function AmountRow({
   onPress,
 }: AmountRowProps): ReactNode {
   const textStyle = [styles.text, { flexBasis: MIN_TEXT_WIDTH * useWindowDimensions().fontScale }];
+  const isLargeFont = useIsLargeFont();
   const color = voided ? 'onSurfaceVariant' : undefined;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      {leading}
+      {!isLargeFont && leading}
       <Column fill>
         <View style={styles.line}>
           <Text

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { spacing, type ColorRole } from '../../theme';
+import { spacing, useIsLargeFont, type ColorRole } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -51,15 +51,16 @@ export function ListRow({
   testID,
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const isStacked = useIsLargeFont();
   const hasFigures = Boolean(value || badge);
+  const rowStyle = [styles.row, !isStacked && styles.fill];
   const voidedColor = voided ? 'onSurfaceVariant' : undefined;
 
   const content = (
     <>
       {leading}
       <View style={isStacked ? styles.stackedBody : styles.body}>
-        <View style={!isStacked && styles.texts}>
+        <View style={!isStacked && styles.fill}>
           <Text
             variant="title"
             color={voidedColor ?? titleColor}
@@ -92,22 +93,22 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.container} testID={testID}>
+    <View style={!isStacked && styles.container} testID={testID}>
       {onPress ? (
         <Touchable
           {...touchableProps}
           onPress={() => onPress()}
           aria-label={accessibilityLabel}
-          style={styles.row}
+          style={rowStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible aria-label={accessibilityLabel} style={styles.row}>
+        <View accessible aria-label={accessibilityLabel} style={rowStyle}>
           {content}
         </View>
       )}
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={isStacked ? styles.stackedAction : styles.action}>{action}</View>}
     </View>
   );
 }
@@ -115,7 +116,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   container: { flexDirection: 'row' },
   row: {
-    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -125,8 +125,9 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flex: 1, gap: spacing.xs },
-  texts: { flex: 1 },
+  fill: { flex: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '64%' },
   stackedFigures: { alignItems: 'flex-start' },
+  stackedAction: { alignItems: 'flex-end', padding: spacing.gutter, paddingTop: spacing.xs },
   action: { justifyContent: 'center', maxWidth: '45%', paddingRight: spacing.gutter },
 });

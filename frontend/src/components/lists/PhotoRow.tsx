@@ -27,7 +27,7 @@ export function PhotoRow({ title, subtitle, source, action, onPress }: PhotoRowP
       leading={
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           testID="photo-thumbnail"
           style={[styles.thumbnail, { backgroundColor: colors.surfaceVariant }]}
         />

@@ -6,7 +6,7 @@ export const cashBook: typeof english = {
   sinceCount: 'Verkopen na de laatste telling ({{time}}) zitten hier niet in.',
   neverCounted: 'Deze kas is nog niet geteld.',
   record: 'Geld boeken',
-  addStartingCash: 'Startgeld toevoegen',
+  addStartingCash: 'Startgeld invullen',
   emptyTitle: 'Dit kasboek is nog leeg',
   emptyMessage: 'Zit er al geld in de kas? Voeg het eerst toe, zodat de eerste telling klopt.',
   count: 'Kas geteld',

@@ -19,7 +19,7 @@ export const dashboard: typeof english = {
     flagged: '{{count}} nakijken',
     openFlagged: '{{count}} nakijken bij {{shop}}',
     allGood: 'Kas klopt',
-    addStartingCash: 'Startgeld toevoegen',
+    addStartingCash: 'Startgeld invullen',
     openShifts: 'Open shifts',
     closedShifts: 'Afgesloten',
   },

@@ -2,16 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  Column,
-  DateField,
-  Notice,
-  OptionList,
-  Row,
-  Text,
-  TimeField,
-} from '../../components';
+import { Card, DateField, Notice, OptionList, Text, TimeField } from '../../components';
 import { getToday, type IsoDate } from '../../domain/periods';
 import { useOpeningFloat } from '../../hooks/useOpeningFloat';
 import { PICKED_TIME_CHOICE, type TillTimeValues } from './tillTime';
@@ -49,19 +40,15 @@ export function TillTimeFields({ label, tillTime, shopId, date }: TillTimeFields
       {!selectedChoice && <Notice tone="warning" message={t('cashBook.time.choiceHint')} />}
       <OptionList label={label} options={options} value={selectedChoice} onChange={handleChoice} />
       {selectedChoice === PICKED_TIME_CHOICE && (
-        <Row align="flex-start">
-          <Column fill>
-            <DateField
-              control={control}
-              name="pickedDate"
-              label={t('cashBook.time.day')}
-              maximumDate={getToday()}
-            />
-          </Column>
-          <Column fill>
-            <TimeField control={control} name="pickedTime" label={t('common.fields.time')} />
-          </Column>
-        </Row>
+        <>
+          <DateField
+            control={control}
+            name="pickedDate"
+            label={t('cashBook.time.day')}
+            maximumDate={getToday()}
+          />
+          <TimeField control={control} name="pickedTime" label={t('common.fields.time')} />
+        </>
       )}
       {enteredTime && shopId !== '' && <CorrectedCountNotice shopId={shopId} time={enteredTime} />}
     </Card>

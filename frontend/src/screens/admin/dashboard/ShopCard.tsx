@@ -10,7 +10,7 @@ import { isWithinTolerance } from '../../../domain/shiftTotals';
 import { getShopStatus, type ShopContext } from '../../../domain/shopStatus';
 import { useFormat } from '../../../hooks/useFormat';
 import type { DashboardShop } from '../../../services/api';
-import { radii, spacing } from '../../../theme';
+import { radii, spacing, useIsLargeFont } from '../../../theme';
 import { ShopStatusControl } from './ShopStatusControl';
 
 interface ShopCardProps {
@@ -22,6 +22,7 @@ export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatDateTime, formatTime } = useFormat();
+  const isStacked = useIsLargeFont();
   const { totals } = shop;
   const status = getShopStatus(shop, context);
   const differenceCents = parseDecimal(totals.adjusted_difference_srd);
@@ -58,8 +59,8 @@ export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
         onPress={() => navigation.navigate('CashBook', { shopId: shop.shop_id })}
         style={[StyleSheet.absoluteFill, styles.button]}
       />
-      <View style={styles.header}>
-        <View style={[styles.titles, styles.inert]}>
+      <View style={[styles.header, !isStacked && styles.inlineHeader]}>
+        <View style={[!isStacked && styles.titles, styles.inert]}>
           <View style={styles.name}>
             <Text role="heading" variant="title" numberOfLines={2} style={styles.nameText}>
               {shop.shop_name}
@@ -68,7 +69,12 @@ export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
           </View>
           <Text variant="caption">{formatLastCount()}</Text>
         </View>
-        <View style={[styles.status, status === 'balanced' && styles.inert]}>
+        <View
+          style={[
+            isStacked ? styles.stackedStatus : styles.status,
+            status === 'balanced' && styles.inert,
+          ]}
+        >
           <ShopStatusControl shop={shop} status={status} />
         </View>
       </View>
@@ -81,15 +87,12 @@ export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   button: { borderRadius: radii.card },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  header: { gap: spacing.sm, pointerEvents: 'box-none' },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   name: { flexDirection: 'row', alignItems: 'center' },
   nameText: { flexShrink: 1 },
   status: { maxWidth: '50%' },
+  stackedStatus: { alignSelf: 'flex-start', maxWidth: '100%' },
   inert: { pointerEvents: 'none' },
 });

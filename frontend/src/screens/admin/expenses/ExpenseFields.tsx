@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   AmountField,
@@ -15,7 +14,7 @@ import {
 } from '../../../components';
 import { getToday } from '../../../domain/periods';
 import type { ShopResponse } from '../../../services/api';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeFont } from '../../../theme';
 import { EXPENSE_CATEGORIES, type ExpenseInput } from './expenseFormValues';
 
 /** The longest shop name that fits beside the date on a 360 dp screen. */
@@ -29,9 +28,8 @@ interface ExpenseFieldsProps {
 export function ExpenseFields({ shops, autoFocus }: ExpenseFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<ExpenseInput>();
-  const { fontScale } = useWindowDimensions();
   const isStacked =
-    fontScale > 1.3 || shops.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
+    useIsLargeFont() || shops.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
 
   const dateField = (
     <DateField

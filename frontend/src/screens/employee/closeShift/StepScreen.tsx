@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Screen, Text } from '../../../components';
 import { CLOSE_STEPS, type CloseStep } from '../../../services/sync/closeDrafts';
-import { spacing, useAppTheme } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing, useAppTheme } from '../../../theme';
 
 const NUMBERED_STEPS = CLOSE_STEPS.filter((step) => step !== 'summary');
 
@@ -15,7 +15,12 @@ function StepProgress({ step }: { step: CloseStep }): ReactNode {
   const name = t(`closeShift.steps.${step}`);
   return (
     <Column gap={6}>
-      <Text variant="caption" color="onAppBar" aria-live="polite">
+      <Text
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        variant="caption"
+        color="onAppBar"
+        aria-live="polite"
+      >
         {step === 'summary'
           ? name
           : t('closeShift.progress', { number: stepIndex + 1, total: NUMBERED_STEPS.length, name })}
