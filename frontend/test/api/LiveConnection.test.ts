@@ -8,7 +8,6 @@ let connection: LiveConnection;
 let socket: FakeWebSocket;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   FakeWebSocket.instances = [];
   Object.assign(globalThis, { WebSocket: FakeWebSocket });

@@ -38,7 +38,6 @@ function getNativeProps() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   render(createPicker());
 });

@@ -56,7 +56,6 @@ async function startUpload() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   setApiUrl('https://api.example.com');
 });
 

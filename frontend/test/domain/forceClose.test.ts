@@ -2,7 +2,7 @@ import { getSuggestedClockOut, resolveClockOut } from '../../src/domain/forceClo
 
 const CLOCK_IN_AT = '2026-03-02T20:00:30.123456-03:00';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2026-03-03T09:00:00-03:00') }));
+beforeEach(() => jest.setSystemTime(new Date('2026-03-03T09:00:00-03:00')));
 
 describe('getSuggestedClockOut', () => {
   it('is eight hours after the clock-in', () => {

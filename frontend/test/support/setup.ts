@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { resetClock } from './clock';
 import { resetFakeCamera } from './fakeCamera';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -29,17 +27,13 @@ jest.mock('expo-network', () => jest.requireActual('./fakeNetwork'));
 jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-// With a cold cache, the first render blocks while Babel transforms lazily required modules.
-configure({ asyncUtilTimeout: 20_000 });
+// In fake time, so the speed of the machine has no effect on it.
+configure({ asyncUtilTimeout: 5000 });
 
 // React Native's own switch: an animation jumps to its end instead of running on timers.
 Object.assign(Platform.constants, { isDisableAnimations: true });
 
-// React Query notifies its observers from a timer, which would be outside act().
-notifyManager.setNotifyFunction((notify) => act(notify));
-
-// The first call covers the module-level constants of a test file.
-resetClock();
-beforeEach(resetClock);
+// Drops the previous test's timers and returns to the start time in jest.config.js.
+beforeEach(() => jest.useFakeTimers());
 beforeEach(() => AsyncStorage.clear());
 beforeEach(resetFakeCamera);

@@ -177,8 +177,6 @@ async function checkSchedule(steps: Step[], faults: (Fault | undefined)[]): Prom
   if (!faults.includes(REFUSAL)) expect(remainingOperations).toEqual([]);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('stores every accepted operation exactly once or keeps it visibly failed', async () => {
   await fc.assert(
     fc.asyncProperty(
@@ -188,4 +186,4 @@ it('stores every accepted operation exactly once or keeps it visibly failed', as
     ),
     { numRuns: SCHEDULE_COUNT, seed: SEED },
   );
-}, 120_000);
+});

@@ -47,7 +47,7 @@ function getOperations() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date('2027-01-11T08:00:00-03:00') });
+  jest.setSystemTime(new Date('2027-01-11T08:00:00-03:00'));
   api = connectFakeApi();
   storage = new InMemoryStorage();
   photoStore = new InMemoryPhotoStore();

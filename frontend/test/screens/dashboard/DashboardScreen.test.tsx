@@ -89,7 +89,7 @@ describe('totals', () => {
 
 describe('at midnight', () => {
   it('loads the totals of the new day', async () => {
-    jest.useFakeTimers({ now: new Date('2026-03-02T23:59:30-03:00') });
+    jest.setSystemTime(new Date('2026-03-02T23:59:30-03:00'));
     const totals = buildTotals({ commission_srd: '900.00' });
     const phone = await renderDashboard(createApi(buildDashboard({ totals })));
     await screen.findByText('SRD 900.00');

@@ -28,9 +28,8 @@ function renderShift(options: RenderOptions = {}) {
 }
 
 async function returnAfterHours(hours: number): Promise<void> {
-  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + hours * HOUR_MS);
+  jest.setSystemTime(Date.now() + hours * HOUR_MS);
   await emitAppState('active');
-  nowSpy.mockRestore();
 }
 
 afterEach(freeStorage);

@@ -45,7 +45,7 @@ it('re-renders only the row and the total on a keystroke in the count', async ()
 });
 
 it('re-renders only the clock while it runs', async () => {
-  jest.useFakeTimers({ now: new Date('2027-01-11T19:00:00Z') });
+  jest.setSystemTime(new Date('2027-01-11T19:00:00Z'));
   const shift = buildOpenShift({ clock_in_at: getTimeHoursAgo(8) });
   await renderScreen(ShiftScreen, { api: createApi([shift]) });
   await act(() => jest.advanceTimersByTimeAsync(5000));
