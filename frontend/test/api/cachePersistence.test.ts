@@ -8,7 +8,7 @@ import {
 } from '../../src/services/api';
 import { persistCache } from '../../src/services/api/cachePersistence';
 import { createQueryClient } from '../../src/services/api/queryClient';
-import { buildClosedShift, buildMe, buildPage } from '../../../dev/fake-api';
+import { buildClosedShift, buildMe, buildPage, HOUR_MS } from '../../../dev/fake-api';
 import { connectFakeApi, InMemoryStorage } from '../sync/fixtures';
 
 const ME = buildMe();
@@ -85,4 +85,26 @@ it('keeps the data of a query whose refetch failed, without its token', async ()
 it('marks restored data for a refetch', async () => {
   queryClient.setQueryData(ME_KEY, ME);
   expect((await saveAndRestore()).getQueryState(ME_KEY)?.isInvalidated).toBe(true);
+});
+
+it('saves at once after the clock is set back', async () => {
+  const persistence = await persistCache(queryClient, storage, ME.email);
+  persistence.stop();
+  await persistence.saveCache();
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  queryClient.setQueryData(ME_KEY, { ...ME, last_shop_id: 'shop-noord' });
+
+  await persistence.saveCache();
+
+  expect(getStoredText()).toContain('shop-noord');
+});
+
+it('leaves nothing stored when the cache is deleted during a save', async () => {
+  const persistence = await persistCache(queryClient, storage, ME.email);
+  persistence.stop();
+  queryClient.setQueryData(ME_KEY, ME);
+
+  await Promise.all([persistence.saveCache(), persistence.deleteCache()]);
+
+  expect(getStoredText()).toBe('');
 });

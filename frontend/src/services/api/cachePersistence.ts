@@ -107,20 +107,22 @@ export async function persistCache(
     },
   });
   const throttledOptions = createOptions(1000);
-  const immediateOptions = createOptions(0);
+  let latestSave = Promise.resolve();
 
   // The persister deletes a cache that it cannot read; the app then starts without one.
   await persistQueryClientRestore(throttledOptions).catch(() => undefined);
 
   return {
-    saveCache: () => persistQueryClientSave(immediateOptions),
+    saveCache() {
+      // A reused persister would wait for the time of its last write after the clock is set back.
+      latestSave = persistQueryClientSave(createOptions(0));
+      return latestSave;
+    },
     stop: persistQueryClientSubscribe(throttledOptions),
     async deleteCache() {
-      // Removing also discards a persister's scheduled write.
-      await Promise.all([
-        throttledOptions.persister.removeClient(),
-        immediateOptions.persister.removeClient(),
-      ]);
+      await latestSave;
+      // Removing also discards the scheduled write.
+      await throttledOptions.persister.removeClient();
     },
   };
 }
