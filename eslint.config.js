@@ -43,10 +43,7 @@ module.exports = defineConfig([
     rules: {
       // Metro bundles every module that a package's index exports.
       'no-restricted-imports': ['error', 'date-fns', 'date-fns-tz'],
-      'import/no-restricted-paths': [
-        'error',
-        { basePath: __dirname, zones: [{ target: './frontend', from: './dev' }] },
-      ],
+      'import/no-restricted-paths': ['error', { zones: [{ target: './frontend', from: './dev' }] }],
     },
   },
   {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DENOMINATIONS } from '../../frontend/src/domain/shiftTotals';
 import * as api from '../../frontend/src/services/api/generated';
 import { createClient, type Client } from '../../frontend/src/services/api/generated/client';
 import { createEmail, createHttpClient, createToken, fetchSamplePhoto } from './devRoutes';
@@ -7,8 +8,6 @@ import { getDateDaysAgo } from './time';
 
 /** `counted_srd` is split into banknotes and coins. */
 export type CloseFields = Partial<api.CloseShiftRequest> & { counted_srd?: string };
-
-const DENOMINATIONS = [500, 200, 100, 50, 20, 10, 5] as const;
 
 function splitIntoBanknotes(
   countedSrd: string,

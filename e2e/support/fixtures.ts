@@ -20,7 +20,7 @@ const PERMISSIONS = ['clipboard-read', 'clipboard-write', 'local-network-access'
 export type AppOptions = Pick<BrowserContextOptions, 'colorScheme' | 'viewport' | 'timezoneId'> & {
   language?: Language;
   isCameraAllowed?: boolean;
-  /** Runs before the app loads: the place to intercept first requests or install a clock. */
+  /** Runs before the app loads: use it to intercept first requests or install a clock. */
   beforeLoad?: (page: Page) => Promise<unknown>;
 };
 

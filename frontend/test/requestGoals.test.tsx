@@ -69,9 +69,6 @@ async function renderLongList(pageCount: number) {
   return phone;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('a start with cached data', () => {
   async function restartWithSilentServer() {
     const phone = await renderApp();

@@ -1,5 +1,5 @@
 import { formatInTimeZone } from 'date-fns-tz';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { Button, Dialog, useTheme } from 'react-native-paper';
 
@@ -16,7 +16,7 @@ function formatTime(value: Date): string {
 }
 
 /** A dialog around the browser's own date or time input. */
-export function DateTimePicker(props: DateTimePickerProps) {
+export function DateTimePicker(props: DateTimePickerProps): ReactNode {
   const { mode, value, minimumDate, maximumDate } = props;
   const theme = useTheme();
   const isDateMode = mode === 'date';

@@ -1,4 +1,4 @@
-import { createContext, useContext, type PropsWithChildren } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Adapters } from '../services/device/adapters';
 
@@ -7,12 +7,12 @@ const AdaptersContext = createContext<Adapters | null>(null);
 export function AdaptersProvider({
   adapters,
   children,
-}: PropsWithChildren<{ adapters: Adapters }>) {
+}: PropsWithChildren<{ adapters: Adapters }>): ReactNode {
   return <AdaptersContext value={adapters}>{children}</AdaptersContext>;
 }
 
 export function useAdapters(): Adapters {
-  const adapters = useContext(AdaptersContext);
+  const adapters = use(AdaptersContext);
   if (!adapters) throw new Error('useAdapters was called outside AdaptersProvider');
   return adapters;
 }

@@ -1,5 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useMemo, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  use,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
 import { useStore } from '../hooks/useStore';
 import { createQueryClient } from '../services/api/queryClient';
@@ -22,7 +29,7 @@ const AuthContext = createContext<AuthContextValue | null>(null);
 export function AuthProvider({
   authService,
   children,
-}: PropsWithChildren<{ authService: AuthService }>) {
+}: PropsWithChildren<{ authService: AuthService }>): ReactNode {
   const state = useStore(authService.state);
   const [signedOutQueryClient] = useState(createQueryClient);
 

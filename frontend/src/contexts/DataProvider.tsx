@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useOpeningFloatPrefetch } from '../hooks/useOpeningFloat';
 import { useShiftReminder } from '../hooks/useShiftReminder';
@@ -12,18 +12,18 @@ import { AuthProvider, useAuth } from './AuthContext';
 
 type DataProviderProps = PropsWithChildren<{ adapters: Adapters; apiUrl: string }>;
 
-function AccountEffects() {
+function AccountEffects(): ReactNode {
   useOpeningFloatPrefetch();
   useShiftReminder();
   return null;
 }
 
-function SessionEffects() {
+function SessionEffects(): ReactNode {
   return useAuth().account && <AccountEffects />;
 }
 
 /** Provides the adapters, the session, server data and the device queue. */
-export function DataProvider({ adapters, apiUrl, children }: DataProviderProps) {
+export function DataProvider({ adapters, apiUrl, children }: DataProviderProps): ReactNode {
   const [authService] = useState(() => new AuthService(AsyncStorage, adapters));
 
   useEffect(() => {

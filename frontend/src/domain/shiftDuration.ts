@@ -1,6 +1,7 @@
-const MS_PER_HOUR = 3_600_000;
-const LONG_SHIFT_MS = 16 * MS_PER_HOUR;
-const MAX_SHIFT_MS = 24 * MS_PER_HOUR;
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+
+const LONG_SHIFT_MS = hoursToMilliseconds(16);
+const MAX_SHIFT_MS = hoursToMilliseconds(24);
 
 /** `long` needs a confirmation. `overdue` needs a force-close before the server takes the count. */
 export type DurationLevel = 'normal' | 'long' | 'overdue';

@@ -3,6 +3,15 @@ import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-quer
 
 import { invalidateEntities, type ChangedEntity } from '../services/api/invalidation';
 
+/** The result of mutating with the options of a generated `…Mutation` function. */
+export type ApiMutation<CreateOptions> = CreateOptions extends () => UseMutationOptions<
+  infer Data,
+  infer Failure,
+  infer Variables
+>
+  ? UseMutationResult<Data, Failure, Variables>
+  : never;
+
 /**
  * A mutation that needs the server and fails at once without it. It stays pending until the
  * mounted queries that depend on `changedEntities` show the change.

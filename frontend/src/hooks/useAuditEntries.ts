@@ -1,5 +1,10 @@
-import { listAuditEntriesInfiniteOptions, type ListAuditEntriesData } from '../services/api';
-import { usePagedQuery } from './usePagedQuery';
+import {
+  listAuditEntriesInfiniteOptions,
+  type AuditEntryPage,
+  type ListAuditEntriesData,
+} from '../services/api';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export const useAuditEntries = (query: ListAuditEntriesData['query']) =>
-  usePagedQuery(listAuditEntriesInfiniteOptions({ query }));
+export function useAuditEntries(query: ListAuditEntriesData['query']): PagedQuery<AuditEntryPage> {
+  return usePagedQuery(listAuditEntriesInfiniteOptions({ query }));
+}

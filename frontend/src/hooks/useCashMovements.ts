@@ -1,17 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   confirmCashMovementMutation,
   getCashMovementOptions,
   voidCashMovementMutation,
+  type CashMovementResponse,
 } from '../services/api';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
 
-export const useCashMovement = (movementId: string) =>
-  useQuery(getCashMovementOptions({ path: { movement_id: movementId } }));
+export function useCashMovement(movementId: string): UseQueryResult<CashMovementResponse> {
+  return useQuery(getCashMovementOptions({ path: { movement_id: movementId } }));
+}
 
-export const useConfirmCashMovement = () =>
-  useApiMutation(confirmCashMovementMutation(), ['cash_movement']);
+export function useConfirmCashMovement(): ApiMutation<typeof confirmCashMovementMutation> {
+  return useApiMutation(confirmCashMovementMutation(), ['cash_movement']);
+}
 
-export const useVoidCashMovement = () =>
-  useApiMutation(voidCashMovementMutation(), ['cash_movement']);
+export function useVoidCashMovement(): ApiMutation<typeof voidCashMovementMutation> {
+  return useApiMutation(voidCashMovementMutation(), ['cash_movement']);
+}

@@ -3,13 +3,18 @@ import {
   createCorrectionRequestMutation,
   rejectCorrectionRequestMutation,
 } from '../services/api';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
 
-export const useCreateCorrectionRequest = () =>
-  useApiMutation(createCorrectionRequestMutation(), ['correction_request']);
+export function useCreateCorrectionRequest(): ApiMutation<typeof createCorrectionRequestMutation> {
+  return useApiMutation(createCorrectionRequestMutation(), ['correction_request']);
+}
 
-export const useApproveCorrectionRequest = () =>
-  useApiMutation(approveCorrectionRequestMutation(), ['correction_request']);
+export function useApproveCorrectionRequest(): ApiMutation<
+  typeof approveCorrectionRequestMutation
+> {
+  return useApiMutation(approveCorrectionRequestMutation(), ['correction_request']);
+}
 
-export const useRejectCorrectionRequest = () =>
-  useApiMutation(rejectCorrectionRequestMutation(), ['correction_request']);
+export function useRejectCorrectionRequest(): ApiMutation<typeof rejectCorrectionRequestMutation> {
+  return useApiMutation(rejectCorrectionRequestMutation(), ['correction_request']);
+}

@@ -1,15 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useIsTabSelected } from '../contexts/SelectedTabContext';
-import { getDashboardOptions } from '../services/api';
+import { getDashboardOptions, type DashboardResponse } from '../services/api';
 import { useToday } from './useToday';
 
 /** Covers a phone whose clock reaches midnight before the server's. */
 const OUTDATED_REFETCH_INTERVAL_MS = 60_000;
 
-/** `isOutdated` is true while the loaded totals belong to an earlier day. */
-export function useDashboard() {
+export type Dashboard = {
+  query: UseQueryResult<DashboardResponse>;
+  /** True while the loaded totals belong to an earlier day. */
+  isOutdated: boolean;
+};
+
+export function useDashboard(): Dashboard {
   const today = useToday();
   const query = useQuery({
     ...getDashboardOptions(),

@@ -1,21 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   getExpenseOptions,
   listExpensesInfiniteOptions,
   updateExpenseMutation,
   voidExpenseMutation,
+  type ExpenseDetailResponse,
+  type ExpensePage,
   type ListExpensesData,
 } from '../services/api';
-import { useApiMutation } from './useApiMutation';
-import { usePagedQuery } from './usePagedQuery';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export const useExpenses = (query: ListExpensesData['query']) =>
-  usePagedQuery(listExpensesInfiniteOptions({ query }));
+export function useExpenses(query: ListExpensesData['query']): PagedQuery<ExpensePage> {
+  return usePagedQuery(listExpensesInfiniteOptions({ query }));
+}
 
-export const useExpense = (expenseId: string) =>
-  useQuery(getExpenseOptions({ path: { expense_id: expenseId } }));
+export function useExpense(expenseId: string): UseQueryResult<ExpenseDetailResponse> {
+  return useQuery(getExpenseOptions({ path: { expense_id: expenseId } }));
+}
 
-export const useUpdateExpense = () => useApiMutation(updateExpenseMutation(), ['expense']);
+export function useUpdateExpense(): ApiMutation<typeof updateExpenseMutation> {
+  return useApiMutation(updateExpenseMutation(), ['expense']);
+}
 
-export const useVoidExpense = () => useApiMutation(voidExpenseMutation(), ['expense']);
+export function useVoidExpense(): ApiMutation<typeof voidExpenseMutation> {
+  return useApiMutation(voidExpenseMutation(), ['expense']);
+}

@@ -7,7 +7,7 @@ import {
   updateMemberMutation,
 } from '../services/api';
 import type { MemberPage, MemberResponse } from '../services/api';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const MAX_PAGE_SIZE = 200;
@@ -38,14 +38,14 @@ export function useMembers(): {
   return { query, members };
 }
 
-export function useInviteMember() {
+export function useInviteMember(): ApiMutation<typeof inviteMemberMutation> {
   return useApiMutation(inviteMemberMutation(), ['member']);
 }
 
-export function useUpdateMember() {
+export function useUpdateMember(): ApiMutation<typeof updateMemberMutation> {
   return useApiMutation(updateMemberMutation(), ['member']);
 }
 
-export function useResendInvite() {
+export function useResendInvite(): ApiMutation<typeof resendInviteMutation> {
   return useApiMutation(resendInviteMutation(), []);
 }

@@ -11,7 +11,7 @@ import { useOpenShift } from './useOpenShift';
 
 const REMINDER_AFTER_HOURS = 12;
 
-/** Keeps the local notification in step with the open shift, however it was opened or closed. */
+/** Synchronizes the local notification with the open shift, however it was opened or closed. */
 export function useShiftReminder(): void {
   const { t } = useTranslation();
   const { reminderScheduler } = useAdapters();

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   createAdjustmentMutation,
@@ -7,18 +7,31 @@ import {
   listShiftsInfiniteOptions,
   reviewShiftMutation,
   type ListShiftsData,
+  type ShiftDetailResponse,
+  type ShiftPage,
 } from '../services/api';
-import { useApiMutation } from './useApiMutation';
-import { usePagedQuery } from './usePagedQuery';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export const useShifts = (query: ListShiftsData['query']) =>
-  usePagedQuery(listShiftsInfiniteOptions({ query }));
+export function useShifts(
+  query: ListShiftsData['query'],
+  options?: { enabled: boolean },
+): PagedQuery<ShiftPage> {
+  return usePagedQuery(listShiftsInfiniteOptions({ query }), options);
+}
 
-export const useShift = (shiftId: string) =>
-  useQuery(getShiftOptions({ path: { shift_id: shiftId } }));
+export function useShift(shiftId: string): UseQueryResult<ShiftDetailResponse> {
+  return useQuery(getShiftOptions({ path: { shift_id: shiftId } }));
+}
 
-export const useReviewShift = () => useApiMutation(reviewShiftMutation(), ['shift']);
+export function useReviewShift(): ApiMutation<typeof reviewShiftMutation> {
+  return useApiMutation(reviewShiftMutation(), ['shift']);
+}
 
-export const useForceCloseShift = () => useApiMutation(forceCloseShiftMutation(), ['shift']);
+export function useForceCloseShift(): ApiMutation<typeof forceCloseShiftMutation> {
+  return useApiMutation(forceCloseShiftMutation(), ['shift']);
+}
 
-export const useCreateAdjustment = () => useApiMutation(createAdjustmentMutation(), ['shift']);
+export function useCreateAdjustment(): ApiMutation<typeof createAdjustmentMutation> {
+  return useApiMutation(createAdjustmentMutation(), ['shift']);
+}

@@ -1,10 +1,10 @@
 import { createShopMutation, updateShopMutation } from '../services/api';
-import { useApiMutation } from './useApiMutation';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
 
-export function useCreateShop() {
+export function useCreateShop(): ApiMutation<typeof createShopMutation> {
   return useApiMutation(createShopMutation(), ['shop']);
 }
 
-export function useUpdateShop() {
+export function useUpdateShop(): ApiMutation<typeof updateShopMutation> {
   return useApiMutation(updateShopMutation(), ['shop']);
 }

@@ -2,13 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useAuth } from '../contexts/AuthContext';
 import { requestCodeMutation, verifyCodeMutation } from '../services/api';
+import type { ApiMutation } from './useApiMutation';
 
-export function useRequestCode() {
+export function useRequestCode(): ApiMutation<typeof requestCodeMutation> {
   return useMutation(requestCodeMutation());
 }
 
 /** Starts the session when the code is accepted. */
-export function useVerifyCode() {
+export function useVerifyCode(): ApiMutation<typeof verifyCodeMutation> {
   const { signIn } = useAuth();
   return useMutation({
     ...verifyCodeMutation(),

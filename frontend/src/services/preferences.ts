@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { LANGUAGES } from '../domain/language';
 
-export const PREFERENCES_STORAGE_KEY = 'kasklaar:preferences';
+const PREFERENCES_STORAGE_KEY = 'kasklaar:preferences';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import amountCases from '../../../fixtures/amount-input.json';
 import { LANGUAGES, type Language } from '../../src/domain/language';

@@ -21,7 +21,7 @@ export type PhoneOptions = {
   language?: Language;
 };
 
-/** A phone's storage and surroundings. Rendering twice on one phone is a restart of the app. */
+/** A phone's storage, adapters and server. Rendering twice on one phone is a restart of the app. */
 export type Phone = {
   api: FakeApiServer;
   adapters: InMemoryAdapters;

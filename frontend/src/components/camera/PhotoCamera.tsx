@@ -57,12 +57,7 @@ export function PhotoCamera({ access, refusedMessage, onCapture }: PhotoCameraPr
           tone="warning"
           title={t('camera.mountErrorTitle')}
           message={t('camera.mountErrorMessage')}
-          action={{
-            variant: 'outlined',
-            icon: 'refresh',
-            label: t('common.actions.retry'),
-            onPress: () => setHasMountError(false),
-          }}
+          onRetry={() => setHasMountError(false)}
         />
       </CenteredScrollView>
     );

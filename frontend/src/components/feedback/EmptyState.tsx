@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
@@ -13,6 +14,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
+  /** Shows the "Try again" button. */
+  onRetry?(): void;
   /** Drops the padding and the vertical centering, for use inside a card. */
   compact?: boolean;
 }
@@ -23,8 +26,10 @@ export function EmptyState({
   title,
   message,
   action,
+  onRetry,
   compact,
 }: EmptyStateProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={[styles.container, !compact && styles.spacious]}>
       <IconCircle icon={icon} tone={tone} size="large" />
@@ -37,6 +42,15 @@ export function EmptyState({
         </Text>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
+      {onRetry && (
+        <Button
+          variant="outlined"
+          icon="refresh"
+          label={t('common.actions.retry')}
+          onPress={onRetry}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { isConnectionError } from '../../services/api';
-import type { ButtonProps } from '../buttons/Button';
 import { Card } from '../display/Card';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -37,18 +36,12 @@ export function QueryFallback({
   const isPhoneOffline = useConnectivity() === 'offline';
   if (!query.error) return skeleton;
 
-  const retryAction: ButtonProps = {
-    variant: 'outlined',
-    icon: 'refresh',
-    label: t('common.actions.retry'),
-    onPress: () => void query.refetch(),
-  };
   const state = isConnectionError(query.error) ? (
     <EmptyState
       icon="cloud-off-outline"
       title={offlineTitle ?? t('common.states.offlineTitle')}
       message={isPhoneOffline ? t('common.states.offlineMessage') : getErrorMessage(query.error)}
-      action={retryAction}
+      onRetry={() => void query.refetch()}
       compact={inCard}
     />
   ) : (
@@ -57,7 +50,7 @@ export function QueryFallback({
       tone="warning"
       title={t('common.states.errorTitle')}
       message={getErrorMessage(query.error)}
-      action={retryAction}
+      onRetry={() => void query.refetch()}
       compact={inCard}
     />
   );

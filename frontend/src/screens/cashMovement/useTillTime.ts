@@ -5,8 +5,7 @@ import type { Option } from '../../components';
 import { addPeriods, getIsoDate, getToday, type IsoDate } from '../../domain/periods';
 import { getServerTimeMs } from '../../domain/serverClock';
 import { useFormat } from '../../hooks/useFormat';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { listShiftsInfiniteOptions } from '../../services/api';
+import { useShifts } from '../../hooks/useShifts';
 import { DEFAULT_TIME_CHOICE, getEnteredTime, PICKED_TIME_CHOICE } from './tillTime';
 import type { TillTimeValues } from './tillTime';
 
@@ -47,10 +46,8 @@ export function useTillTime({
   const { formatAmount, formatDateTime } = useFormat();
   const [invalidInputKey, setInvalidInputKey] = useState<string | null>(null);
   // A shift belongs to the day of its clock-in, so the previous day can hold a count on `date`.
-  const { items: shifts } = usePagedQuery(
-    listShiftsInfiniteOptions({
-      query: { shop_id: shopId, start_date: addPeriods('day', date, -1), end_date: date },
-    }),
+  const { items: shifts } = useShifts(
+    { shop_id: shopId, start_date: addPeriods('day', date, -1), end_date: date },
     { enabled: enabled && shopId !== '' },
   );
 

@@ -26,12 +26,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
           tone="warning"
           title={t('shifts.photo.loadFailed')}
           message={t(isOnline ? 'errors.media_unavailable' : 'errors.offline')}
-          action={{
-            variant: 'outlined',
-            icon: 'refresh',
-            label: t('common.actions.retry'),
-            onPress: () => setLoadStatus('loading'),
-          }}
+          onRetry={() => setLoadStatus('loading')}
         />
       ) : (
         <View style={[styles.fill, { backgroundColor: colors.viewfinder }]}>

@@ -199,6 +199,7 @@ describe('summary', () => {
   it('warns when a colleague has counted the till since the form was started', async () => {
     const phone = await renderCloseShift();
     await advanceToSummary();
+    jest.setSystemTime(Date.now() + 60_000);
     const previous_count = { counted_at: getTimeHoursAgo(0), counted_cash_srd: '900.00' };
     phone.api.respond('getOpeningFloat', buildOpeningFloat('900.00', { previous_count }));
 

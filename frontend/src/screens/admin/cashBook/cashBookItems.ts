@@ -1,4 +1,4 @@
-import { parseDecimal } from '../../../domain/money';
+import { getSignedMovementCents } from '../../../domain/cashMovements';
 import type { CashBookEntry, MovementType } from '../../../services/api';
 import type { Operation } from '../../../services/sync/operations';
 import { getOperationTime } from '../../../services/sync/operationTime';
@@ -30,7 +30,7 @@ function createQueuedEntry(operation: Operation): QueuedEntry | null {
     id,
     syncStatus,
     entryType,
-    amountCents: (entryType === 'cash_in' ? 1 : -1) * parseDecimal(request.amount_srd),
+    amountCents: getSignedMovementCents(entryType, request.amount_srd),
     note: request.note,
     occurred_at,
   };

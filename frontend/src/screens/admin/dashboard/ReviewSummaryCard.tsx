@@ -5,11 +5,11 @@ import { IconCircle, ListRow, RowGroup, TONE_ICONS } from '../../../components';
 import type { ListRowProps } from '../../../components';
 import { useLiveStatus } from '../../../hooks/useConnectivity';
 import { useFormat } from '../../../hooks/useFormat';
-import type { useReviewQueue } from '../../../hooks/useReviewQueue';
+import type { ReviewQueue } from '../../../hooks/useReviewQueue';
 import { useReviewTexts } from '../review/useReviewTexts';
 
 interface ReviewSummaryCardProps {
-  queue: ReturnType<typeof useReviewQueue>;
+  queue: ReviewQueue;
   onPress(): void;
 }
 

@@ -7,7 +7,6 @@ import {
   DateRangeFilter,
   EmptyState,
   FilterBar,
-  FilterChip,
   KeyFigure,
   Notice,
   PagedList,
@@ -18,6 +17,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useMe';
 import { useToday } from '../../../hooks/useToday';
 import type { AdminTabParamList } from '../../../navigation/types';
+import { ShopFilter } from '../ShopFilter';
 import { ExpenseRow } from './ExpenseRow';
 import { useExpenseList, type ExpenseListItem } from './useExpenseList';
 
@@ -50,11 +50,7 @@ export function ExpensesScreen(): ReactNode {
           onChange={(value) => changeFilters({ range: value })}
           onClear={() => changeFilters({ range: null })}
         />
-        <FilterChip
-          label={t('common.fields.shop')}
-          allLabel={t('common.allShops')}
-          placeholder={t('common.allShops')}
-          options={shops.map(({ id, name }) => ({ value: id, label: name }))}
+        <ShopFilter
           value={shopId}
           onChange={(value) => changeFilters({ shopId: value ?? undefined })}
         />

@@ -21,12 +21,7 @@ export function ReportQueryState<TData>({
         icon="cloud-off-outline"
         title={t('reports.offlineTitle')}
         message={t('reports.offlineMessage')}
-        action={{
-          variant: 'outlined',
-          icon: 'refresh',
-          label: t('common.actions.retry'),
-          onPress: () => void query.refetch(),
-        }}
+        onRetry={() => void query.refetch()}
       />
     );
   }

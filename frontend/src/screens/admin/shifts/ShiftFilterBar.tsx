@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DateRangeFilter, FilterBar, FilterChip } from '../../../components';
 import type { ShiftStatusFilter } from '../../../domain/shiftStatus';
-import { useSession } from '../../../hooks/useMe';
 import { useMembers } from '../../../hooks/useMembers';
 import type { AdminTabParamList } from '../../../navigation/types';
+import { ShopFilter } from '../ShopFilter';
 
 export type ShiftFilters = NonNullable<AdminTabParamList['Shifts']>;
 
@@ -18,7 +18,6 @@ interface ShiftFilterBarProps {
 
 export function ShiftFilterBar({ filters, onChange }: ShiftFilterBarProps): ReactNode {
   const { t } = useTranslation();
-  const { shops } = useSession();
   const { members } = useMembers();
   return (
     <FilterBar>
@@ -27,10 +26,8 @@ export function ShiftFilterBar({ filters, onChange }: ShiftFilterBarProps): Reac
         onChange={(range) => onChange({ range })}
         onClear={() => onChange({ range: null })}
       />
-      <FilterChip
-        label={t('common.fields.shop')}
-        allLabel={t('common.allShops')}
-        options={shops.map((shop) => ({ value: shop.id, label: shop.name }))}
+      <ShopFilter
+        placeholder={t('common.fields.shop')}
         value={filters.shopId ?? null}
         onChange={(shopId) => onChange({ shopId: shopId ?? undefined })}
       />

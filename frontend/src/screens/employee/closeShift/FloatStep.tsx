@@ -69,12 +69,7 @@ function FloatDetails({ shopName, openingFloat }: FloatProps): ReactNode {
           icon="cloud-off-outline"
           title={t('closeShift.float.unknownTitle')}
           message={t('closeShift.float.unknownMessage')}
-          action={{
-            variant: 'outlined',
-            icon: 'refresh',
-            label: t('common.actions.retry'),
-            onPress: () => void openingFloat.refetch(),
-          }}
+          onRetry={() => void openingFloat.refetch()}
         />
       </Card>
     );

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createAmountSchema, noteSchema } from '../../../components';
 import { parseQuantity } from '../../../domain/banknoteQuantity';
-import { DENOMINATIONS } from '../../../domain/shiftTotals';
+import { DENOMINATIONS, type Denomination } from '../../../domain/shiftTotals';
 import { i18n } from '../../../locales/i18n';
 
 const quantitySchema = z
@@ -24,12 +24,14 @@ export const figuresSchema = z.object({
 export const closeShiftSchema = figuresSchema.extend({ note: noteSchema });
 
 export type CloseShiftValues = z.input<typeof closeShiftSchema>;
-export type CloseShiftOutput = z.output<typeof closeShiftSchema>;
+type CloseShiftOutput = z.output<typeof closeShiftSchema>;
 export type CloseShiftFormHandle = UseFormReturn<CloseShiftValues, unknown, CloseShiftOutput>;
 export type CloseShiftControl = Control<CloseShiftValues, unknown, CloseShiftOutput>;
 
 /** Pairs `quantities` with `DENOMINATIONS` by index. An invalid quantity counts as 0. */
-export function createBanknotes(quantities: readonly (number | null)[]) {
+export function createBanknotes(
+  quantities: readonly (number | null)[],
+): { denomination: Denomination; quantity: number }[] {
   return DENOMINATIONS.map((denomination, index) => ({
     denomination,
     quantity: quantities[index] ?? 0,
