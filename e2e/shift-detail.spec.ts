@@ -5,6 +5,7 @@ import {
   expect,
   getDateDaysAgo,
   getTimeHoursAgo,
+  openAllShifts,
   openLatestShift,
   openOwnShift,
   test,
@@ -111,4 +112,52 @@ test('explains an overage with the takings of the uncounted shift before it', as
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
+});
+
+test('points to an earlier open shift until its late count explains the overage', async ({
+  owner,
+  manager,
+  employee,
+  openApp,
+  t,
+}) => {
+  const earlierShift = await manager.clockIn({ clock_in_at: getTimeHoursAgo(10) });
+  await employee.workShift({
+    clock_in_at: getTimeHoursAgo(4),
+    balance_srd: '1000',
+    counted_srd: '3000',
+  });
+  const page = await openApp(owner);
+  await page.getByRole('button', { name: '1 flagged at Centrum' }).click();
+  const notice = page.getByText(t('shifts.detail.earlierShiftOpen', { name: 'Carmen' }));
+  await expect(notice).toBeVisible();
+
+  await manager.closeShift(earlierShift, {
+    clock_out_at: getTimeHoursAgo(4),
+    balance_srd: '2000',
+    counted_srd: '2000',
+  });
+
+  await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
+  await expect(notice).toBeHidden();
+});
+
+test('lists an explained shift under Explained and not under Flagged', async ({
+  owner,
+  employee,
+  openApp,
+  t,
+}) => {
+  await employee.workShift({ clock_in_at: getTimeHoursAgo(4), counted_srd: '500' });
+  await owner.createMovement({ occurred_at: getTimeHoursAgo(5) });
+  const page = await openApp(owner);
+  await openAllShifts(page, t);
+
+  await page.getByRole('button', { name: 'Status:' }).click();
+  await page.getByRole('radio', { name: 'Flagged' }).click();
+  await expect(page.getByText(t('shifts.list.noMatchTitle'))).toBeVisible();
+
+  await page.getByRole('button', { name: 'Status:' }).click();
+  await page.getByRole('radio', { name: 'Explained' }).click();
+  await expect(page.getByRole('button', { name: /Priya.*Explained/ })).toBeVisible();
 });

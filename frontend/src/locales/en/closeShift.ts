@@ -51,6 +51,7 @@ export const closeShift = {
     provisional: 'Provisional until your count is sent',
     differenceUnknown: 'The difference follows when your count is sent.',
     unknown: 'Not loaded',
+    overHint: 'Counted right? Submit it. An earlier count may not have arrived yet.',
     countAgain: 'Count again',
     recount: 'Recount',
     editFigures: 'Edit commission and balance',

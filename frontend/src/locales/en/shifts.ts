@@ -24,6 +24,8 @@ export const shifts = {
     reviewedAt: 'Reviewed {{time}}',
     clockInReceivedAt: 'Clock-in received {{time}}',
     closeReceivedAt: 'Count received {{time}}',
+    earlierShiftOpen:
+      'The earlier shift of {{name}} is still open. If its count is still on a phone, this difference is corrected when it arrives.',
     recordTakings: 'Record those takings',
     markReviewed: 'Mark reviewed',
     markedReviewed: 'Marked as reviewed',

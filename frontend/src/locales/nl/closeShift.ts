@@ -56,6 +56,7 @@ export const closeShift: typeof english = {
     provisional: 'Voorlopig, tot uw telling is verstuurd',
     differenceUnknown: 'Het kasverschil volgt als uw telling is verstuurd.',
     unknown: 'Niet geladen',
+    overHint: 'Goed geteld? Verstuur het. Misschien is een eerdere telling nog niet binnen.',
     countAgain: 'Opnieuw tellen',
     recount: 'Hertellen',
     editFigures: 'Commissie en saldo wijzigen',

@@ -27,6 +27,8 @@ export const shifts: typeof english = {
     clockInReceivedAt: 'Inkloktijd ontvangen {{time}}',
     closeReceivedAt: 'Telling ontvangen {{time}}',
     markReviewed: 'Afvinken',
+    earlierShiftOpen:
+      'De eerdere shift van {{name}} staat nog open. Staat die telling nog op een telefoon, dan wordt dit verschil gecorrigeerd zodra ze binnenkomt.',
     recordTakings: 'Die opbrengst boeken',
     markedReviewed: 'De shift is gecontroleerd',
     ownShift: 'De eigenaar of een andere manager behandelt uw eigen shifts.',

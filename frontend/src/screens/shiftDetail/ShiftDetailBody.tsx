@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { AdjustmentList } from './AdjustmentList';
 import { CorrectionRequestCard } from './CorrectionRequestCard';
 import { DifferenceCard } from './DifferenceCard';
+import { EarlierOpenShiftNotice } from './EarlierOpenShiftNotice';
 import { CashFigures, WorkFigures } from './ShiftFigures';
 import { ShiftHeaderCard } from './ShiftHeaderCard';
 
@@ -28,6 +29,7 @@ export function ShiftDetailBody({ shift }: { shift: ShiftDetailResponse }): Reac
     <>
       <ShiftHeaderCard shift={shift} />
       <DifferenceCard shift={shift} />
+      {isSupervisor && shift.has_discrepancy && <EarlierOpenShiftNotice shift={shift} />}
       {getShiftNotices(shift).map((notice) => (
         <Notice
           key={notice}

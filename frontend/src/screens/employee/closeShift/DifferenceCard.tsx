@@ -59,6 +59,11 @@ export function DifferenceCard({
           {t('closeShift.summary.provisional')}
         </Text>
       )}
+      {isFlagged && direction === 'over' && (
+        <Text variant="caption" color={tone} align="center">
+          {t('closeShift.summary.overHint')}
+        </Text>
+      )}
       {isFlagged && (
         <Button
           destructive
