@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, test } from './support';
+import { expect, getDateDaysAgo, test } from './support';
 
 const FILES = [
   { button: 'Workbook (Excel)', fileName: /^Palm-Retail_.*\.xlsx$/, signature: 'PK' },
@@ -24,3 +24,21 @@ for (const { button, fileName, signature } of FILES) {
     expect(content.slice(0, signature.length)).toBe(signature);
   });
 }
+
+test('warns of a forgotten clock-out before the timesheets are made', async ({
+  owner,
+  employee,
+  openApp,
+  t,
+}) => {
+  await employee.clockIn({ clock_in_at: `${getDateDaysAgo(1)}T08:00:00-03:00` });
+  const page = await openApp(owner);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('radio', { name: 'Day', exact: true }).click();
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await page.getByRole('button', { name: /^Export/ }).click();
+
+  await page.getByText(t('reports.staff.openShifts', { count: 1 })).click();
+
+  await expect(page.getByRole('button', { name: 'Force-close' })).toBeVisible();
+});

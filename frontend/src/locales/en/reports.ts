@@ -34,6 +34,8 @@ export const reports = {
     description: 'Hours, labor cost and differences per person',
     shiftCount_one: '{{count}} shift',
     shiftCount_other: '{{count}} shifts',
+    openShifts_one: '1 shift is still open. Its hours are not included yet.',
+    openShifts_other: '{{count}} shifts are still open. Their hours are not included yet.',
     sundayHours: 'On Sundays',
     overtimeHours: 'Above 8.5 a day',
     differencePerDay: 'Difference per day',

@@ -37,6 +37,8 @@ export const reports: typeof english = {
     description: 'Uren, loonkosten en kasverschillen per persoon',
     shiftCount_one: '{{count}} shift',
     shiftCount_other: '{{count}} shifts',
+    openShifts_one: '1 shift staat nog open. Die uren tellen nog niet mee.',
+    openShifts_other: '{{count}} shifts staan nog open. Die uren tellen nog niet mee.',
     sundayHours: 'Op zondag',
     overtimeHours: 'Boven 8,5 uur',
     differencePerDay: 'Kasverschil per dag',

@@ -15,6 +15,7 @@ import type { DateRange } from '../../domain/periods';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useMe';
 import { useStaffReport } from '../../hooks/useReports';
+import { OpenShiftsNotice } from '../admin/staffReport/OpenShiftsNotice';
 import { ExportRow } from './ExportRow';
 
 interface ExportSelection {
@@ -45,6 +46,7 @@ export function BusinessExports(selection: ExportSelection): ReactNode {
   const staffReport = useStaffReport(selection.range, selection.shopId);
   return (
     <>
+      <OpenShiftsNotice {...selection} />
       <SectionHeader title={t('exports.bookkeeping')} />
       <RowGroup>
         <ExportRow

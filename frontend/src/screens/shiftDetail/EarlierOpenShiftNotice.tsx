@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isBefore } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +11,8 @@ import type { ShiftResponse } from '../../services/api';
 export function EarlierOpenShiftNotice({ shift }: { shift: ShiftResponse }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'ShiftDetail'>['navigation']>();
-  const earlierShift = useShifts({ shop_id: shift.shop_id, status: 'open' }).items.find((other) =>
-    isBefore(other.clock_in_at, shift.clock_in_at),
+  const earlierShift = useShifts({ shop_id: shift.shop_id, status: 'open' }).items.find(
+    (other) => Date.parse(other.clock_in_at) < Date.parse(shift.clock_in_at),
   );
   if (!earlierShift) return null;
   return (

@@ -16,6 +16,7 @@ import { useStaffReport } from '../../../hooks/useReports';
 import type { RootScreenProps } from '../../../navigation/types';
 import { ShopFilter } from '../ShopFilter';
 import { MemberTotalsCard } from './MemberTotalsCard';
+import { OpenShiftsNotice } from './OpenShiftsNotice';
 
 export function StaffReportScreen({
   navigation,
@@ -35,6 +36,7 @@ export function StaffReportScreen({
         <DateRangeFilter value={range} onChange={setRange} />
         <ShopFilter value={shopId} onChange={setShopId} />
       </FilterBar>
+      <OpenShiftsNotice range={range} shopId={shopId} />
       {totals && totals.shift_count > 0 && (
         <Card>
           <StatGrid
