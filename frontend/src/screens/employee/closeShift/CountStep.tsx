@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, RowGroup, Text } from '../../../components';
+import { Column, Row, RowGroup, Text } from '../../../components';
 import { DENOMINATIONS } from '../../../domain/shiftTotals';
+import { spacing, useIsLargeFont } from '../../../theme';
 import { BanknoteRow } from './BanknoteRow';
 import type { CloseShiftFormHandle } from './closeShiftSchema';
 import { CoinsRow } from './CoinsRow';
@@ -19,6 +20,7 @@ interface CountStepProps {
 export function CountStep({ form, onNext }: CountStepProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
+  const FooterLayout = useIsLargeFont() ? Column : Row;
 
   function focusRow(index: number): void {
     form.setFocus(index < DENOMINATIONS.length ? `quantities.${index}` : 'coins');
@@ -28,10 +30,10 @@ export function CountStep({ form, onNext }: CountStepProps): ReactNode {
     <StepScreen
       step="count"
       footer={
-        <Row>
+        <FooterLayout gap={spacing.sm}>
           <CountedTotal control={control} />
           <NextButton onPress={onNext} />
-        </Row>
+        </FooterLayout>
       }
     >
       <RowGroup>
