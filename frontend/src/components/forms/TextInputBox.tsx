@@ -71,7 +71,7 @@ export function TextInputBox({
         }}
         style={[
           styles.input,
-          { color: colors.onSurface },
+          { color: inputProps.editable === false ? colors.onSurfaceVariant : colors.onSurface },
           inputProps.multiline && styles.multiline,
           style,
         ]}
