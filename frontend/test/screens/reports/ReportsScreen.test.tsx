@@ -93,7 +93,7 @@ it('shows the value of a tapped bar', async () => {
 it('steps from the largest bar to the previous one', async () => {
   await renderReports();
 
-  pressButton('Previous bar');
+  await pressButton('Previous bar');
 
   expect(screen.getByTestId('selected-bar')).toHaveTextContent('Sat 1 MarSRD 500.00');
 });
