@@ -1,9 +1,10 @@
 import { getIsoDate, isDateInRange } from '../../../domain/periods';
 import type { ShiftStatusFilter } from '../../../domain/shiftStatus';
 import { useSession } from '../../../hooks/useMe';
+import type { PagedQuery } from '../../../hooks/usePagedQuery';
 import { useShifts } from '../../../hooks/useShifts';
 import { useSyncQueue } from '../../../hooks/useSyncQueue';
-import type { ListShiftsData } from '../../../services/api';
+import type { ListShiftsData, ShiftPage } from '../../../services/api';
 import { mergeHistoryEntries, type HistoryEntry } from '../../employee/history/historyEntries';
 import type { ShiftFilters } from './ShiftFilterBar';
 
@@ -16,8 +17,10 @@ const STATUS_QUERIES: Record<ShiftStatusFilter, ListShiftsData['query']> = {
   reviewed: { status: 'reviewed' },
 };
 
+type ShiftEntries = Omit<PagedQuery<ShiftPage>, 'items'> & { entries: HistoryEntry[] };
+
 /** The server's shifts that match the filters, merged with the member's own queued ones. */
-export function useShiftEntries({ shopId, memberId, status, range }: ShiftFilters) {
+export function useShiftEntries({ shopId, memberId, status, range }: ShiftFilters): ShiftEntries {
   const { member } = useSession();
   const { operations } = useSyncQueue();
   const { query, items, dropLaterPages } = useShifts({
