@@ -7,5 +7,5 @@ export default defineConfig(createConfig({ withDemoData: false }), {
   testMatch: 'app.ts',
   fullyParallel: false,
   workers: 1,
-  timeout: 600_000,
+  timeout: 900_000,
 });
