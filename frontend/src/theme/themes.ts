@@ -1,5 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { configureFonts, useTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import { darkColors, lightColors, type AppColors } from './colors';
@@ -11,8 +11,11 @@ const regularFont = { fontFamily: fontFamilies.regular, fontWeight: 'normal' } a
 const boldFont = { fontFamily: fontFamilies.bold, fontWeight: 'normal' } as const;
 const fonts = configureFonts({ config: { ...regularFont, letterSpacing: 0 } });
 
-export const lightTheme: AppTheme = { ...MD3LightTheme, fonts, colors: lightColors };
-export const darkTheme: AppTheme = { ...MD3DarkTheme, fonts, colors: darkColors };
+// Importing Paper's own MD3 themes would defeat its Babel plugin and bundle every component.
+const baseTheme = { version: 3, isV3: true, roundness: 4, animation: { scale: 1 }, fonts } as const;
+
+export const lightTheme: AppTheme = { ...baseTheme, dark: false, colors: lightColors };
+export const darkTheme: AppTheme = { ...baseTheme, dark: true, colors: darkColors };
 
 export function createNavigationTheme({ dark, colors }: AppTheme): NavigationTheme {
   return {
