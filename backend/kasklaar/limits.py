@@ -13,6 +13,8 @@ class RateLimit(NamedTuple):
 MAX_JSON_BODY_BYTES = 64 * 1024
 MAX_PHOTO_BODY_BYTES = 10 * 1024 * 1024
 MAX_PHOTO_PIXELS = 50_000_000
+# Per server process. Each waiting upload holds its bytes in memory.
+MAX_WAITING_UPLOAD_COUNT = 50
 
 MAX_NAME_LENGTH = 60
 MAX_TEXT_LENGTH = 1000

@@ -39,9 +39,10 @@ def reencode_photo(file: BinaryIO) -> EncodedPhoto:
             if source.width * source.height > MAX_PHOTO_PIXELS:
                 raise too_large_error
             source.thumbnail(FULL_SIZE, reducing_gap=1)
-            image = source.convert("RGB")
+            # Converting copies the pixels, also when the mode is the same.
+            image = source if source.mode == "RGB" else source.convert("RGB")
             transposition = _read_transposition(source)
-        return _encode_sizes(image if transposition is None else image.transpose(transposition))
+            return _encode_sizes(image if transposition is None else image.transpose(transposition))
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     except (OSError, ValueError, SyntaxError) as error:

@@ -8,9 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.adapters.media_store import MediaStore
 from kasklaar.domain.enums import Role
-from kasklaar.domain.jpeg import reencode_photo
-from kasklaar.errors import NotFoundError
-from kasklaar.limits import UPLOADS_PER_ACCOUNT
+from kasklaar.domain.jpeg import EncodedPhoto, reencode_photo
+from kasklaar.errors import ErrorCode, NotFoundError, ServiceUnavailableError
+from kasklaar.limits import MAX_WAITING_UPLOAD_COUNT, UPLOADS_PER_ACCOUNT
 from kasklaar.models import Expense, Member, Photo, Shift
 from kasklaar.schemas.photo import PhotoResponse, PhotoSize, PhotoUpload
 from kasklaar.services.auth_sessions import Identity
@@ -53,7 +53,7 @@ async def store_photo(
     # Returns the connection to the pool while the photo is encoded and written.
     await session.close()
     if not is_stored:
-        photo = await to_thread.run_sync(reencode_photo, upload.file.file, limiter=DECODING_LIMITER)
+        photo = await _reencode_in_thread(upload)
         await media_store.write_file(get_storage_key(photo_id, PhotoSize.FULL), photo.full)
         await media_store.write_file(
             get_storage_key(photo_id, PhotoSize.THUMBNAIL), photo.thumbnail
@@ -64,6 +64,14 @@ async def store_photo(
             .on_conflict_do_nothing()
         )
     return PhotoResponse(photo_id=photo_id)
+
+
+async def _reencode_in_thread(upload: PhotoUpload) -> EncodedPhoto:
+    if DECODING_LIMITER.statistics().tasks_waiting >= MAX_WAITING_UPLOAD_COUNT:
+        raise ServiceUnavailableError(
+            ErrorCode.MEDIA_UNAVAILABLE, f"{MAX_WAITING_UPLOAD_COUNT} uploads are already waiting"
+        )
+    return await to_thread.run_sync(reencode_photo, upload.file.file, limiter=DECODING_LIMITER)
 
 
 async def check_own_photo(session: AsyncSession, account_id: UUID, photo_id: UUID) -> None:

@@ -5,6 +5,7 @@ import pytest
 from websockets.asyncio.client import connect
 
 from kasklaar import limits
+from kasklaar.services import photos
 from tests.support.api_user import create_client_id, create_email, create_jpeg, read_error
 from tests.support.databases import execute_sql
 
@@ -181,3 +182,8 @@ async def test_websocket_message_above_limit_is_refused_before_authentication(se
         await websocket.wait_closed()
 
     assert websocket.close_code == 1009
+
+
+async def test_upload_is_refused_while_too_many_wait_for_decoding(owner, monkeypatch):
+    monkeypatch.setattr(photos, "MAX_WAITING_UPLOAD_COUNT", 0)
+    assert read_error(await owner.post_photo()) == (503, "media_unavailable")
