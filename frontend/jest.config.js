@@ -7,6 +7,12 @@ const START_TIME = '2027-01-13T17:00:00-03:00';
 // Twelve hours from Suriname, so that a use of the phone's time zone fails a test.
 process.env.TZ = 'Asia/Tokyo';
 
+/** The iOS preset repeats the tests of the adapters, the shared components and the cashier's job. */
+const TEST_DIRECTORIES = {
+  android: 'test',
+  ios: 'test/{device,components,screens/auth,screens/employee}',
+};
+
 function createProject(platform) {
   // Watch plugins are a global option, and Jest warns about them inside a project.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -14,7 +20,7 @@ function createProject(platform) {
   return {
     ...preset,
     displayName: platform,
-    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    testMatch: [`<rootDir>/${TEST_DIRECTORIES[platform]}/**/*.test.ts?(x)`],
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

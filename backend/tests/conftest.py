@@ -1,6 +1,7 @@
 """Tests share one migrated database. Each creates a business of its own, and none is deleted."""
 
 from dataclasses import replace
+from unittest.mock import patch
 
 import httpx
 import pytest
@@ -45,8 +46,10 @@ async def app(database_url, mailer, tmp_path_factory):
         mailer=mailer,
         media_store=DiskMediaStore(tmp_path_factory.mktemp("media")),
     )
-    async with app.router.lifespan_context(app):
-        yield app
+    # A cleanup job that starts before a test sets the clock back would delete that test's sessions.
+    with patch("kasklaar.app.Scheduler"):
+        async with app.router.lifespan_context(app):
+            yield app
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ test('check 2: an invited employee signs in and can pick the assigned shop', asy
   await ownerPage.getByRole('button', { name: 'Invite', exact: true }).click();
   await ownerPage.getByLabel('Name').fill('Asha Mohan');
   await ownerPage.getByLabel('E-mail address').fill(email);
-  await ownerPage.getByLabel('Hourly wage').fill('50');
+  await ownerPage.getByRole('textbox', { name: 'Hourly wage' }).fill('50');
   await ownerPage.getByRole('button', { name: 'Send invite' }).click();
   await expect(ownerPage.getByText('Employee · Centrum · 50.00')).toBeVisible();
 
