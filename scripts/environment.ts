@@ -29,7 +29,7 @@ export function exitWithError(message: string): never {
 export function requirePythonPath(): string {
   const binaryDirectory = path.join(BACKEND_DIRECTORY, '.venv/bin');
   if (!existsSync(path.join(binaryDirectory, 'uvicorn'))) {
-    exitWithError("The server's packages are missing: run `poetry -C backend install`.");
+    exitWithError("The server's packages are missing: run `(cd backend && poetry install)`.");
   }
   return path.join(binaryDirectory, 'python');
 }

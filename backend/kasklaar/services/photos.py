@@ -1,7 +1,9 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 from uuid import UUID, uuid5
 
-from anyio import CapacityLimiter, to_thread
+from anyio import CapacityLimiter
 from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,7 +21,10 @@ from kasklaar.services.rows import RowSelect
 from kasklaar.services.scope import Caller, get_scope_condition
 
 # A decoded photo takes tens of megabytes, so few are decoded at a time.
-DECODING_LIMITER = CapacityLimiter(2)
+# The threads are dedicated, because the allocator keeps the memory that each thread has used.
+DECODING_THREAD_COUNT = 2
+DECODING_LIMITER = CapacityLimiter(DECODING_THREAD_COUNT)
+DECODING_EXECUTOR = ThreadPoolExecutor(DECODING_THREAD_COUNT, "photo-decoding")
 
 IS_OWN_PHOTO = exists().where(
     Photo.id == bindparam("photo_id"), Photo.account_id == bindparam("account_id")
@@ -71,7 +76,9 @@ async def _reencode_in_thread(upload: PhotoUpload) -> EncodedPhoto:
         raise ServiceUnavailableError(
             ErrorCode.MEDIA_UNAVAILABLE, f"{MAX_WAITING_UPLOAD_COUNT} uploads are already waiting"
         )
-    return await to_thread.run_sync(reencode_photo, upload.file.file, limiter=DECODING_LIMITER)
+    async with DECODING_LIMITER:
+        loop = asyncio.get_running_loop()
+        return await loop.run_in_executor(DECODING_EXECUTOR, reencode_photo, upload.file.file)
 
 
 async def check_own_photo(session: AsyncSession, account_id: UUID, photo_id: UUID) -> None:
