@@ -21,7 +21,7 @@ WHITE = (255, 255, 255)
 # In millimetres.
 MARGIN = 15
 MIN_SECTION_HEIGHT = 35
-SIGNATURE_HEIGHT = 34
+SIGNATURE_HEIGHT = 28
 SIGNATURE_GAP = 16
 
 
@@ -103,7 +103,7 @@ class PdfLayout(FPDF):
             cell_fill_color=STRIPE_COLOR,
             cell_fill_mode="EVEN_ROWS",
             line_height=4,
-            padding=(0.8, 1.2),
+            padding=(0.6, 1.2),
         ) as table:
             table.row([self._document.translate(label_key) for label_key, _, _ in columns])
             for row in rows:
