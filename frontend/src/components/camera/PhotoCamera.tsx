@@ -12,8 +12,8 @@ interface PhotoCameraProps {
   access: CameraAccess;
   /** Explains what the photo is for when the permission is refused. */
   refusedMessage: string;
-  /** Receives the temporary file of the picture. A rejection is shown over the viewfinder. */
-  onCapture(uri: string): Promise<void>;
+  /** Receives the stored photo, which the caller then owns. Never called after an unmount. */
+  onCapture(fileName: string): void;
 }
 
 function CenteredScrollView({ children }: PropsWithChildren): ReactNode {

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAdapters } from '../../contexts/AdaptersContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { getErrorCode } from '../../services/api';
 import { MIN_TOUCH_TARGET, radii, spacing, useAppTheme } from '../../theme';
@@ -13,7 +14,7 @@ import { Notice } from '../feedback/Notice';
 interface ViewfinderProps {
   /** False while the permission prompt is open. */
   isEnabled: boolean;
-  onCapture(uri: string): Promise<void>;
+  onCapture(fileName: string): void;
   onMountError(): void;
 }
 
@@ -23,6 +24,7 @@ const DIMMING_SPREAD = 200;
 export function Viewfinder({ isEnabled, onCapture, onMountError }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { photoStore } = useAdapters();
   const getErrorMessage = useErrorMessage();
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -44,7 +46,10 @@ export function Viewfinder({ isEnabled, onCapture, onMountError }: ViewfinderPro
     setErrorMessage(null);
     try {
       const picture = await cameraRef.current.takePictureAsync();
-      await onCapture(picture.uri);
+      const fileName = await photoStore.savePhoto(picture.uri);
+      // Saving takes seconds on a slow phone, in which the user can leave the camera.
+      if (cameraRef.current) onCapture(fileName);
+      else await photoStore.deletePhoto(fileName);
     } catch (error) {
       const isCameraError = getErrorCode(error) === 'unknown';
       setErrorMessage(isCameraError ? t('camera.captureFailed') : getErrorMessage(error));

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ShiftScreen } from '../../../src/screens/employee/ShiftScreen';
+import { savePreferences } from '../../../src/services/preferences';
 import { CLOSE_DRAFTS } from '../../../src/services/sync/closeDrafts';
 import {
   buildClosedShift,
@@ -68,6 +69,18 @@ describe('after the app was killed', () => {
     await renderCloseShift({ phone });
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  });
+
+  it('returns to an amount that a new language cannot parse', async () => {
+    const phone = await renderCloseShift();
+    await advanceToCount('2,000');
+    screen.unmount();
+    await savePreferences({ language: 'nl', appearance: 'light' });
+    await renderCloseShift({ phone });
+
+    await pressButton('Volgende');
+
+    expect(screen.getByLabelText('Saldo')).toHaveDisplayValue('2,000');
   });
 
   it('offers to continue from the Shift screen', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { StorageError } from '../../../src/services/storage';
 import { fakeCamera, pressButton } from '../../support';
@@ -93,4 +93,24 @@ it('reports a photo that could not be stored', async () => {
   await pressButton('Take photo');
 
   expect(screen.getByText(/Free up some storage space/)).toBeOnTheScreen();
+});
+
+it('sends the kept photo when a slow retake ends after Submit', async () => {
+  const { adapters, api, setOnline } = await renderCloseShift();
+  await advanceToSummary();
+  await setOnline(false);
+  let finishCapture = (): void => {};
+  fakeCamera.takePictureAsync.mockReturnValueOnce(
+    new Promise((resolve) => (finishCapture = () => resolve({ uri: 'file:///cache/late.jpg' }))),
+  );
+  await pressButton('Retake');
+  await pressButton('Take photo');
+  await pressButton('Keep the photo I took');
+  await pressButton('Submit');
+
+  await act(async () => finishCapture());
+  await setOnline(true);
+
+  await waitFor(() => expect(api.shifts[0]?.sheet_photo_id).toEqual(expect.any(String)));
+  expect(adapters.photoStore.fileNames.size).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, ScreenBannerContext } from '../../../components';
@@ -28,6 +28,11 @@ interface CloseShiftFormProps {
 function getInitialStep({ step, values }: CloseDraft): CloseStep {
   const needsValidFigures = step === 'photo' || step === 'summary';
   return needsValidFigures && !figuresSchema.safeParse(values).success ? 'figures' : step;
+}
+
+function findInvalidStep(errors: FieldErrors<CloseShiftValues>): CloseStep | undefined {
+  if (errors.commission || errors.balance) return 'figures';
+  return errors.quantities || errors.coins ? 'count' : undefined;
 }
 
 export function CloseShiftForm({ initialDraft, drafts }: CloseShiftFormProps): ReactNode {
@@ -60,21 +65,18 @@ export function CloseShiftForm({ initialDraft, drafts }: CloseShiftFormProps): R
     else navigation.dispatch(action);
   });
 
-  /** Moves on unless one of `fieldNames` is invalid. Errors of later steps wait for their step. */
-  function advanceStep(fieldNames: (keyof CloseShiftValues)[], nextStep: CloseStep): void {
+  /** Goes to the first step with an invalid field, or to `nextStep` when there is none. */
+  function advanceStep(nextStep: CloseStep): void {
     void form.handleSubmit(
       () => setStep(nextStep),
-      (errors) => {
-        if (!fieldNames.some((name) => errors[name])) setStep(nextStep);
-      },
+      (errors) => setStep(findInvalidStep(errors) ?? nextStep),
     )();
   }
 
-  async function replacePhoto(uri: string): Promise<void> {
-    setPhotoFileName(await photoStore.savePhoto(uri));
-    // The user can have stepped back while the photo was being reduced.
-    setStep((currentStep) => (currentStep === 'photo' ? 'summary' : currentStep));
-    if (photoFileName) await photoStore.deletePhoto(photoFileName);
+  function replacePhoto(fileName: string): void {
+    setPhotoFileName(fileName);
+    setStep('summary');
+    if (photoFileName) void photoStore.deletePhoto(photoFileName);
   }
 
   function renderStep(): ReactNode {
@@ -92,16 +94,13 @@ export function CloseShiftForm({ initialDraft, drafts }: CloseShiftFormProps): R
         <FiguresStep
           form={form}
           previousCountAt={openingFloat.parts.previous_count?.counted_at}
-          onNext={() => advanceStep(['commission', 'balance'], 'count')}
+          onNext={() => advanceStep('count')}
         />
       );
     }
     if (step === 'count') {
       return (
-        <CountStep
-          form={form}
-          onNext={() => advanceStep(['quantities', 'coins'], photoFileName ? 'summary' : 'photo')}
-        />
+        <CountStep form={form} onNext={() => advanceStep(photoFileName ? 'summary' : 'photo')} />
       );
     }
     if (step === 'photo' || !photoFileName) {

@@ -6,7 +6,7 @@ import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { StepScreen } from './StepScreen';
 
 interface PhotoStepProps {
-  onCapture(uri: string): Promise<void>;
+  onCapture(fileName: string): void;
   /** Set during a retake, when the form already has a photo. */
   onKeepPhoto?(): void;
 }
