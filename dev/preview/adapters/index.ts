@@ -29,7 +29,7 @@ export const browserAdapters: Adapters = {
     },
   },
   shareSheet,
-  haptics: { playSuccess() {}, playWarning() {}, playSelection() {} },
+  haptics: { playSuccess() {}, playSelection() {} },
   DateTimePicker,
   setNativeAppearance() {},
   async openSystemSettings() {

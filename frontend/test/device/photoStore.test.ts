@@ -3,6 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { randomUUID } from 'node:crypto';
 
 import { photoStore } from '../../src/services/device/photoStore';
+import { StorageError } from '../../src/services/storage';
 
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -71,6 +72,15 @@ it('moves the photo to the document directory and leaves no temporary file', asy
   const fileName = await photoStore.savePhoto(createCacheFile(1).uri);
   expect(new File(Paths.document, 'photos', fileName).exists).toBe(true);
   expect(new Directory(Paths.cache).list()).toEqual([]);
+});
+
+it('rejects with StorageError when the photo cannot be written', async () => {
+  fakeManipulator({ width: 640, height: 480 }, 0.1);
+  const { uri } = createCacheFile(1);
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+  await expect(photoStore.savePhoto(uri)).rejects.toBeInstanceOf(StorageError);
 });
 
 it('reports a deleted photo as missing, and tolerates a second delete', async () => {

@@ -57,7 +57,7 @@ export function createInMemoryAdapters() {
       shareText: jest.fn().mockResolvedValue(undefined),
       downloadAndShareFile: jest.fn().mockResolvedValue(undefined),
     },
-    haptics: { playSuccess: jest.fn(), playWarning: jest.fn(), playSelection: jest.fn() },
+    haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     // Drive it with fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date).
     DateTimePicker: (props: object) => <View testID="date-time-picker" {...props} />,
     setNativeAppearance: jest.fn(),

@@ -10,7 +10,10 @@ export type TokenStore = {
 
 /** Photos are addressed by file name, because the iOS container path changes between installs. */
 export type PhotoStore = {
-  /** Replaces the camera capture with an upright, reduced JPEG, and returns its file name. */
+  /**
+   * Replaces the camera capture with an upright, reduced JPEG, and returns its file name. Rejects
+   * with `StorageError`.
+   */
   savePhoto(captureUri: string): Promise<string>;
   /** Returns a URI that an image component can display, or null when the file does not exist. */
   getPhotoUri(fileName: string): Promise<string | null>;
@@ -75,7 +78,6 @@ export type ShareSheet = {
 
 export type Haptics = {
   playSuccess(): void;
-  playWarning(): void;
   playSelection(): void;
 };
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { wrapStorageError } from '../storage';
 import type { PhotoStore } from './adapters';
 import { reducePhoto } from './reducePhoto';
 
@@ -24,17 +25,21 @@ function deleteIfExists(file: File): void {
   if (file.exists) file.delete();
 }
 
+async function storeReducedPhoto(captureUri: string, fileName: string): Promise<void> {
+  const temporaryUris = [captureUri];
+  const reducedUri = await reducePhoto(captureUri, async (uri) => {
+    temporaryUris.push(uri);
+    return new File(uri).size;
+  });
+  getPhotoDirectory().create({ idempotent: true });
+  await new File(reducedUri).move(getPhotoFile(fileName));
+  temporaryUris.forEach((uri) => deleteIfExists(new File(uri)));
+}
+
 export const photoStore: PhotoStore = {
   async savePhoto(captureUri) {
-    const temporaryUris = [captureUri];
-    const reducedUri = await reducePhoto(captureUri, async (uri) => {
-      temporaryUris.push(uri);
-      return new File(uri).size;
-    });
     const fileName = `${randomUUID()}.jpg`;
-    getPhotoDirectory().create({ idempotent: true });
-    await new File(reducedUri).move(getPhotoFile(fileName));
-    temporaryUris.forEach((uri) => deleteIfExists(new File(uri)));
+    await wrapStorageError(fileName, () => storeReducedPhoto(captureUri, fileName));
     return fileName;
   },
 
