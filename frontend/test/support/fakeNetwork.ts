@@ -2,6 +2,9 @@ import type { NetworkState } from 'expo-network';
 
 // Replaces expo-network in every test.
 
+export const { NetworkStateType } =
+  jest.requireActual<typeof import('expo-network')>('expo-network');
+
 const listeners = new Set<(state: NetworkState) => void>();
 let networkState: NetworkState = { isConnected: true };
 
@@ -14,7 +17,11 @@ export function addNetworkStateListener(listener: (state: NetworkState) => void)
   return { remove: () => listeners.delete(listener) };
 }
 
+export function setNetworkState(state: NetworkState): void {
+  networkState = state;
+  listeners.forEach((listener) => listener(state));
+}
+
 export function setNetworkConnected(isConnected: boolean): void {
-  networkState = { isConnected };
-  listeners.forEach((listener) => listener(networkState));
+  setNetworkState({ isConnected });
 }

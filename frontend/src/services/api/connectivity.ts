@@ -1,5 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import { AppState } from 'react-native';
 
 import { createStore } from '../store';
@@ -13,8 +18,9 @@ export function reportServerReachable(isReachable: boolean): void {
   if (onlineManager.isOnline()) connectivityStore.setValue(isReachable ? 'online' : 'unreachable');
 }
 
-function applyNetworkState({ isConnected }: NetworkState): void {
-  const isOnline = isConnected !== false;
+function applyNetworkState({ isConnected, type }: NetworkState): void {
+  // On Android, expo-network reports a working network of an unlisted type as not connected.
+  const isOnline = isConnected !== false || type === NetworkStateType.UNKNOWN;
   if (isOnline === onlineManager.isOnline()) return;
   onlineManager.setOnline(isOnline);
   connectivityStore.setValue(isOnline ? 'online' : 'offline');
