@@ -31,7 +31,8 @@ export const errors: Record<FailureCode | SignOutReason, string> = {
   shift_too_long: 'This shift is longer than 24 hours. An owner or manager must force-close it.',
   shift_still_open: 'This shift is still open. It must be closed first.',
   shift_not_counted: 'This shift was closed without a count, so only its hours can be corrected.',
-  self_approval_forbidden: 'You cannot do this for yourself. Ask the owner or another manager.',
+  self_approval_forbidden:
+    'This affects your own shift or count. Ask the owner or another manager to do it.',
   last_owner_required: 'The business needs an owner. Make someone else an owner first.',
   adjusted_value_negative: 'After this adjustment the figure would be below 0.',
   movement_outside_shift: 'You can only record cash during your own shift, at that shop.',

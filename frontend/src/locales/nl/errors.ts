@@ -34,7 +34,7 @@ export const errors: typeof english = {
   shift_still_open: 'Deze shift is nog open en moet eerst worden afgesloten.',
   shift_not_counted: 'Deze shift is afgesloten zonder telling. Alleen de uren zijn te corrigeren.',
   self_approval_forbidden:
-    'Dit kunt u niet voor uzelf doen. Vraag het de eigenaar of een andere manager.',
+    'Dit raakt uw eigen shift of telling. Vraag de eigenaar of een andere manager om het te doen.',
   last_owner_required: 'Het bedrijf heeft een eigenaar nodig. Maak eerst iemand anders eigenaar.',
   adjusted_value_negative: 'Na deze correctie zou de uitkomst onder 0 komen.',
   movement_outside_shift: 'U kunt alleen geld boeken tijdens uw eigen shift, in die winkel.',

@@ -11,6 +11,7 @@ import {
   buildMe,
   buildMovementEntry,
   buildPage,
+  FakeApiError,
   FakeApiServer,
   fillField,
   pressButton,
@@ -67,6 +68,17 @@ describe('ExpenseDetailScreen', () => {
     );
     expect(await screen.findByText(/This affects your own count/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
+  });
+
+  it('tells a manager whom to ask when the server refuses their void', async () => {
+    const { api } = await renderDetail({}, new FakeApiServer(), buildMe('manager'));
+    api.failNext('voidExpense', new FakeApiError(422, 'self_approval_forbidden'));
+    await pressButton('Void');
+    await fillField('Reason', 'Booked twice');
+    await pressButton('Void');
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /your own shift or count. Ask the owner or another manager/,
+    );
   });
 
   it('shows its changes with before and after', async () => {
