@@ -9,6 +9,7 @@ import { useStore } from './useStore';
 export type SyncQueueState = QueueContents & {
   sync(): Promise<void>;
   retryOperation(id: string): Promise<void>;
+  replacePhoto(id: string, fileName: string): Promise<void>;
   discardOperation(id: string): Promise<void>;
   discardUnreadableEntry(key: string): Promise<void>;
 };
@@ -21,6 +22,7 @@ export function useSyncQueue(): SyncQueueState {
       ...contents,
       sync: () => queue.sync(),
       retryOperation: (id) => queue.retryOperation(id),
+      replacePhoto: (id, fileName) => queue.replacePhoto(id, fileName),
       discardOperation: (id) => queue.removeOperation(id),
       discardUnreadableEntry: (key) => queue.removeUnreadableEntry(key),
     }),

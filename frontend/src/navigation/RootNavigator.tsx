@@ -24,6 +24,7 @@ import { ExportsScreen } from '../screens/exports/ExportsScreen';
 import { PhotoViewerScreen } from '../screens/photo/PhotoViewerScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShiftDetailScreen } from '../screens/shiftDetail/ShiftDetailScreen';
+import { QueuedPhotoCameraScreen } from '../screens/sync/QueuedPhotoCameraScreen';
 import { SyncBanner } from '../screens/sync/SyncBanner';
 import { SyncQueueScreen } from '../screens/sync/SyncQueueScreen';
 import { AdminTabs } from './AdminTabs';
@@ -99,7 +100,10 @@ function RootStack({ access }: { access: Access }): ReactNode {
         </Stack.Group>
       )}
       {access !== 'signedOut' && (
-        <Stack.Screen name="SyncQueue" component={SyncQueueScreen} navigationKey={access} />
+        <Stack.Group navigationKey={access}>
+          <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+          <Stack.Screen name="QueuedPhotoCamera" component={QueuedPhotoCameraScreen} />
+        </Stack.Group>
       )}
     </Stack.Navigator>
   );

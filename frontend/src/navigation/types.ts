@@ -31,6 +31,7 @@ export type RootStackParamList = {
   AdminTabs: NavigatorScreenParams<AdminTabParamList> | undefined;
   Settings: undefined;
   SyncQueue: undefined;
+  QueuedPhotoCamera: { operationId: string };
   MyShift: undefined;
   MyHistory: undefined;
   CloseShift: { shift: ClosingShift };

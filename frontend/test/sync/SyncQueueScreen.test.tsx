@@ -6,6 +6,7 @@ import { SyncQueueScreen } from '../../src/screens/sync/SyncQueueScreen';
 import { useSyncToasts } from '../../src/screens/sync/useSyncToasts';
 import { getAccountKey } from '../../src/services/storage';
 import type { NewOperation } from '../../src/services/sync/operations';
+import { advanceToSummary, createApi, renderCloseShift } from '../screens/employee/support';
 import {
   buildOpenShift,
   FakeApiError,
@@ -129,6 +130,22 @@ describe('the app', () => {
     fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
     act(() => adapters.reminderScheduler.tapReminder());
     await waitFor(() => expect(screen.getByRole('tab', { name: 'Shift' })).toBeSelected());
+  });
+
+  it('sends a count whose photo was refused with a new photo', async () => {
+    const shift = buildOpenShift();
+    const phone = await renderCloseShift({ api: createApi([shift]) });
+    phone.api.failNext('uploadPhoto', new FakeApiError(415, 'not_a_jpeg'));
+    await advanceToSummary();
+    await pressButton('Submit');
+    screen.unmount();
+    await renderApp({ phone });
+
+    await pressButton(/1 item could not be sent/);
+    await pressButton('Take a new photo');
+    await pressButton('Take photo');
+
+    await waitFor(() => expect(shift.counted_cash_srd).toBe('2500.00'));
   });
 
   it('says that access was lost after a 403', async () => {

@@ -35,6 +35,10 @@ export const sync = {
     'It is sent by itself once an owner or manager has force-closed the open shift.',
   shareAsText: 'Share as text',
   provisionalDifference: 'Provisional difference',
+  newPhoto: {
+    title: 'Take a new photo',
+    cameraRefused: 'Allow the camera to replace the photo. Your figures stay on this phone.',
+  },
   unreadable: {
     title: 'Unreadable item',
     message:

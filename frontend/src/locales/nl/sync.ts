@@ -38,6 +38,11 @@ export const sync: typeof english = {
     'Dit wordt vanzelf verstuurd zodra de eigenaar of een manager de open shift heeft afgesloten.',
   shareAsText: 'Delen als tekst',
   provisionalDifference: 'Voorlopig kasverschil',
+  newPhoto: {
+    title: 'Nieuwe foto maken',
+    cameraRefused:
+      'Geef de camera toegang om de foto te vervangen. Uw bedragen blijven op deze telefoon.',
+  },
   unreadable: {
     title: 'Onleesbaar item',
     message:

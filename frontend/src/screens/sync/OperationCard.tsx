@@ -17,7 +17,7 @@ import {
 import { useErrorCodeMessage } from '../../hooks/useErrorMessage';
 import { useFormat } from '../../hooks/useFormat';
 import type { Operation, OperationKind } from '../../services/sync/operations';
-import { isSentAutomatically } from '../../services/sync/queueRules';
+import { isSentAutomatically, needsNewPhoto } from '../../services/sync/queueRules';
 import type { SyncActivity } from '../../services/sync/SyncQueue';
 import { spacing } from '../../theme';
 import { describeOperation, formatOperationAsText } from './describeOperation';
@@ -40,6 +40,7 @@ interface OperationStatusProps {
 interface OperationCardProps extends OperationStatusProps {
   senderName: string;
   onRetry(): void;
+  onRetakePhoto(): void;
   onDiscard(): Promise<void>;
 }
 
@@ -82,7 +83,7 @@ function OperationStatus({ operation, activity, isBlocked }: OperationStatusProp
 }
 
 export function OperationCard(props: OperationCardProps): ReactNode {
-  const { operation, activity, senderName, onRetry, onDiscard } = props;
+  const { operation, activity, senderName, onRetry, onRetakePhoto, onDiscard } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const { title, occurredAt, keyFigures } = describeOperation(operation, t, format);
@@ -105,7 +106,14 @@ export function OperationCard(props: OperationCardProps): ReactNode {
         <SyncBadge status={operation.status} />
       </Row>
       <OperationStatus operation={operation} activity={activity} isBlocked={props.isBlocked} />
-      {operation.status === 'failed' && (
+      {needsNewPhoto(operation) && (
+        <Button
+          icon="camera-retake-outline"
+          label={t('sync.newPhoto.title')}
+          onPress={onRetakePhoto}
+        />
+      )}
+      {operation.status === 'failed' && !needsNewPhoto(operation) && (
         <Button
           variant="outlined"
           icon="refresh"

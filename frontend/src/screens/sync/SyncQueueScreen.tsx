@@ -15,12 +15,13 @@ import {
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useMe } from '../../hooks/useMe';
 import { useSyncActivity, useSyncQueue } from '../../hooks/useSyncQueue';
+import type { RootScreenProps } from '../../navigation/types';
 import { findBlocker } from '../../services/sync/queueRules';
 import { EntryActions } from './EntryActions';
 import { OperationCard } from './OperationCard';
 
 /** Also open to an account without a membership, whose refused count is still on the phone. */
-export function SyncQueueScreen(): ReactNode {
+export function SyncQueueScreen({ navigation }: RootScreenProps<'SyncQueue'>): ReactNode {
   const { t } = useTranslation();
   const { data: me } = useMe();
   const queue = useSyncQueue();
@@ -70,6 +71,9 @@ export function SyncQueueScreen(): ReactNode {
           isBlocked={findBlocker(operation, operations) !== undefined}
           senderName={me?.member?.display_name ?? me?.email ?? ''}
           onRetry={() => void queue.retryOperation(operation.id)}
+          onRetakePhoto={() =>
+            navigation.navigate('QueuedPhotoCamera', { operationId: operation.id })
+          }
           onDiscard={() => queue.discardOperation(operation.id)}
         />
       ))}

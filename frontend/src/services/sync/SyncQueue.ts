@@ -3,6 +3,7 @@ import { getBackoffDelayMs } from '../backoff';
 import type { PhotoStore } from '../device/adapters';
 import { createSerialExecutor } from '../serialExecutor';
 import { createStore, type Store } from '../store';
+import { createQueuedPhoto } from './createOperation';
 import type { NewOperation, Operation, OperationState, QueuedPhoto } from './operations';
 import type { OperationStorage, QueueContents } from './operationStorage';
 import {
@@ -89,13 +90,21 @@ export class SyncQueue {
     await this.sync();
   }
 
+  /** Takes over the file `fileName`, deletes the earlier photo and sends the operation again. */
+  async replacePhoto(id: string, fileName: string): Promise<void> {
+    const earlierPhoto = this.findOperation(id)?.photo;
+    await this.updateOperation(id, { photo: createQueuedPhoto(fileName) });
+    await this.deletePhoto(earlierPhoto);
+    await this.retryOperation(id);
+  }
+
   /** Deletes the operation and then its photo. Operations that depend on it stay. */
   removeOperation(id: string): Promise<void> {
     return this.serializeWrite(async () => {
       const photo = this.findOperation(id)?.photo;
       await this.options.storage.deleteOperation(id);
       this.updateContents({ operations: this.operations.filter((other) => other.id !== id) });
-      if (photo) await this.options.photoStore.deletePhoto(photo.fileName).catch(() => undefined);
+      await this.deletePhoto(photo);
     });
   }
 
@@ -224,6 +233,11 @@ export class SyncQueue {
       // Full storage must not stop the replay, and the earlier stored state is safe to resend.
       await this.options.storage.saveOperation(updated).catch(() => undefined);
     });
+  }
+
+  /** A file that cannot be deleted only takes up storage. */
+  private async deletePhoto(photo: QueuedPhoto | null | undefined): Promise<void> {
+    if (photo) await this.options.photoStore.deletePhoto(photo.fileName).catch(() => undefined);
   }
 
   private findOperation(id: string): Operation | undefined {

@@ -26,7 +26,7 @@ export type ExpenseInput = {
   photoFileName?: string | null;
 };
 
-function createQueuedPhoto(fileName: string): QueuedPhoto {
+export function createQueuedPhoto(fileName: string): QueuedPhoto {
   return { fileName, clientId: randomUUID(), photoId: null };
 }
 

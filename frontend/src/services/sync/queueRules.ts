@@ -9,6 +9,12 @@ import {
 /** A force-close by an owner or manager clears these refusals. */
 const SELF_CLEARING_CODES: (FailureCode | null)[] = ['open_shift_exists', 'shift_too_long'];
 
+/** Resending the same file cannot clear these refusals. */
+const PHOTO_FAILURE_CODES: (FailureCode | null)[] = [
+  'photo_missing',
+  'not_a_jpeg',
+  'photo_too_large',
+];
 /** After a 401 the operation stays pending, and is sent after the next sign-in. */
 const TRANSIENT_STATUSES: (number | null)[] = [401, 408, 429];
 
@@ -20,6 +26,10 @@ export function isTransientFailure({ kind, status }: Failure): boolean {
 
 export function isSentAutomatically({ status, lastError }: Operation): boolean {
   return status === 'pending' || SELF_CLEARING_CODES.includes(lastError);
+}
+
+export function needsNewPhoto({ status, lastError }: Operation): boolean {
+  return status === 'failed' && PHOTO_FAILURE_CODES.includes(lastError);
 }
 
 export function dependsOn(operation: Operation, other: Operation): boolean {
