@@ -1,16 +1,12 @@
-import { addPeriods, getPeriodRange, getToday } from '../../frontend/src/domain/periods';
+import { addPeriods, getToday } from '../../frontend/src/domain/periods';
 import { expect, test } from '../support';
-
-const lastMonth = getPeriodRange('month', addPeriods('month', getToday(), -1)).startDate.slice(
-  0,
-  7,
-);
 
 test('check 10: the monthly report equals the hand-computed sums', async ({
   owner,
   employee,
   openApp,
 }) => {
+  const lastMonth = addPeriods('month', getToday(), -1).slice(0, 7);
   const shifts = [
     { day: '03', end: '16:00', commission_srd: '1500', balance_srd: '2000', counted_srd: '2010' },
     { day: '14', end: '15:30', commission_srd: '820.50', balance_srd: '1000', counted_srd: '2910' },
