@@ -1,10 +1,19 @@
-import { closeShiftInApp, expect, goOffline, goOnline, test, waitForCachedFloat } from '../support';
+import {
+  closeShiftInApp,
+  expect,
+  goOffline,
+  goOnline,
+  openAllShifts,
+  test,
+  waitForCachedFloat,
+} from '../support';
 import { COUNT_OF_2510, listShifts, startShift } from './closeFixtures';
 
 test('check 7: an offline close arrives once, with its photo', async ({
   owner,
   employee,
   openApp,
+  t,
 }) => {
   await startShift(owner, employee);
   const page = await openApp(employee);
@@ -21,7 +30,7 @@ test('check 7: an offline close arrives once, with its photo', async ({
 
   await expect(page.getByRole('button', { name: /Centrum.*Closed/ })).toBeVisible();
   const ownerPage = await openApp(owner);
-  await ownerPage.getByRole('tab', { name: 'Shifts' }).click();
+  await openAllShifts(ownerPage, t);
   const ownerRow = ownerPage.getByRole('button', { name: /Priya.*\+10\.00/ });
   await expect(ownerRow).toHaveCount(1);
   await ownerRow.click();
