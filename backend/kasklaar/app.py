@@ -13,6 +13,7 @@ from kasklaar.database import Database
 from kasklaar.error_handlers import register_error_handlers
 from kasklaar.limits import MAX_JSON_BODY_BYTES
 from kasklaar.middleware.body_limit_response import BodyLimitResponseMiddleware
+from kasklaar.middleware.no_store import NoStoreMiddleware
 from kasklaar.resources import Resources
 from kasklaar.routers import ROUTERS
 from kasklaar.scheduler import Scheduler
@@ -57,6 +58,7 @@ def create_api() -> FastAPI:
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitResponseMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
