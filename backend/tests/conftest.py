@@ -13,6 +13,7 @@ from kasklaar.adapters.disk_media_store import DiskMediaStore
 from kasklaar.app import create_app
 from tests.support.api_user import ApiUser
 from tests.support.databases import execute_sql
+from tests.support.decimals import assert_two_decimals
 from tests.support.smtp_inbox import SmtpInbox
 from tests.support.times import CURRENT_TIME
 
@@ -57,7 +58,10 @@ async def client(app, database_url):
     # All tests share one client address, so its counters would add up across tests.
     await execute_sql(database_url, "DELETE FROM rate_limit_counters")
     transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://api") as client:
+    hooks = {"response": [assert_two_decimals]}
+    async with httpx.AsyncClient(
+        transport=transport, base_url="http://api", event_hooks=hooks
+    ) as client:
         yield client
 
 

@@ -18,7 +18,7 @@ from dev.server.mailers import InMemoryMailer
 from dev.server.prepare_database import prepare_database
 from kasklaar.adapters.mailer import Mail
 from kasklaar.domain.periods import get_current_time
-from kasklaar.routers.dependencies import Transaction
+from kasklaar.routers.dependencies import RequestSession
 from kasklaar.schemas.auth import CodeRequest, TokenResponse
 
 
@@ -31,7 +31,7 @@ def create_test_router(mailer: InMemoryMailer) -> APIRouter:
         return mailer.list_mails(recipient)
 
     @router.post("/tokens")
-    async def create_token(session: Transaction, request: CodeRequest) -> TokenResponse:
+    async def create_token(session: RequestSession, request: CodeRequest) -> TokenResponse:
         return TokenResponse(token=await sign_in_without_code(session, request.email))
 
     @router.get("/sample-photo")

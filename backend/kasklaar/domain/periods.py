@@ -29,8 +29,12 @@ def get_current_time() -> datetime:
     return datetime.now(UTC)
 
 
+def get_local_date(instant: datetime) -> date:
+    return instant.astimezone(SURINAME_TIME_ZONE).date()
+
+
 def get_current_date() -> date:
-    return datetime.now(SURINAME_TIME_ZONE).date()
+    return get_local_date(get_current_time())
 
 
 def get_day_start(day: date) -> datetime:

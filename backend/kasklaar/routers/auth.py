@@ -2,17 +2,9 @@ from fastapi import APIRouter
 
 from kasklaar.errors import ErrorCode, UnauthorizedError
 from kasklaar.limits import VERIFICATIONS_PER_IP
-from kasklaar.routers.dependencies import (
-    AppResources,
-    ClientAddress,
-    SignedIn,
-    Transaction,
-)
+from kasklaar.routers.dependencies import AppResources, ClientAddress, RequestSession, SignedIn
 from kasklaar.schemas.auth import CodeRequest, TokenResponse, VerifyRequest
-from kasklaar.services import (
-    auth_sessions,
-    sign_in,
-)
+from kasklaar.services import auth_sessions, sign_in
 from kasklaar.services.rate_limits import consume_rate_limit
 
 router = APIRouter(tags=["auth"])
@@ -45,5 +37,5 @@ async def verify_code(
 
 
 @router.post("/auth/sign-out", status_code=204)
-async def sign_out(session: Transaction, identity: SignedIn) -> None:
+async def sign_out(session: RequestSession, identity: SignedIn) -> None:
     await auth_sessions.revoke_session(session, identity)

@@ -26,37 +26,40 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 AppResources = Annotated[Resources, Depends(get_resources)]
 
 
-async def begin_transaction(resources: AppResources) -> AsyncIterator[AsyncSession]:
-    async with resources.database.begin_transaction() as session:
-        yield session
-
-
-async def open_autocommit_session(resources: AppResources) -> AsyncIterator[AsyncSession]:
-    async with resources.database.open_autocommit_session() as session:
+async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """A request that can write is one transaction. A GET saves the BEGIN and the COMMIT."""
+    database = (await get_resources(request)).database
+    is_read = request.method == "GET"
+    open_session = database.open_autocommit_session if is_read else database.begin_transaction
+    async with open_session() as session:
         yield session
 
 
 # scope="function" commits before the response is sent, so a failed commit is never a 200.
-Transaction = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]
-AutocommitSession = Annotated[AsyncSession, Depends(open_autocommit_session, scope="function")]
+RequestSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+def require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    if credentials is None:
+        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token")
+    return credentials.credentials
 
 
 async def authenticate_token(resources: Resources, token: str) -> Identity:
-    """Use a session of its own, so that no connection is held while a slow body arrives."""
+    """Use a session of its own, so that an upload or a WebSocket holds no connection."""
     session_id = decode_session_id(token, resources.jwt_key)
     async with resources.database.open_autocommit_session() as session:
         return await get_identity(session, session_id)
 
 
 async def authenticate_request(
-    resources: AppResources,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
+    request: Request, session: RequestSession, credentials: BearerCredentials
 ) -> Identity:
-    if credentials is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token")
-    return await authenticate_token(resources, credentials.credentials)
+    jwt_key = (await get_resources(request)).jwt_key
+    return await get_identity(session, decode_session_id(require_token(credentials), jwt_key))
 
 
 SignedIn = Annotated[Identity, Depends(authenticate_request)]

@@ -6,7 +6,7 @@ from typing import Annotated, Any
 from fastapi import APIRouter, Depends, Query, Response
 from fastapi.responses import FileResponse, StreamingResponse
 
-from kasklaar.routers.dependencies import Admin, AnyMember, AppResources, AutocommitSession
+from kasklaar.routers.dependencies import Admin, AnyMember, AppResources, RequestSession
 from kasklaar.schemas.export import ExportQuery, TimesheetQuery
 from kasklaar.schemas.report import DateRangeQuery
 from kasklaar.services import exports
@@ -33,34 +33,36 @@ def describe_file_response(media_type: str) -> dict[int | str, dict[str, Any]]:
 
 def build_download_headers(query: DateRangeQuery, extension: str) -> dict[str, str]:
     file_name = f"kasklaar_{query.start_date}_{query.end_date}.{extension}"
-    return {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="{file_name}"'}
 
 
 @router.get("/workbook", responses=describe_file_response(XLSX_TYPE))
 async def export_workbook(
-    resources: AppResources, caller: Admin, query: Annotated[ExportQuery, Query()], path: OutputPath
+    session: RequestSession,
+    resources: AppResources,
+    caller: Admin,
+    query: Annotated[ExportQuery, Query()],
+    path: OutputPath,
 ) -> Response:
-    await exports.export_workbook(resources.database, caller, query, path)
+    await exports.export_workbook(session, resources.database.url, caller, query, path)
     return FileResponse(path, media_type=XLSX_TYPE, headers=build_download_headers(query, "xlsx"))
 
 
 @router.get("/timesheet", responses=describe_file_response(PDF_TYPE))
 async def export_timesheet(
+    session: RequestSession,
     resources: AppResources,
     caller: AnyMember,
     query: Annotated[TimesheetQuery, Query()],
     path: OutputPath,
 ) -> Response:
-    await exports.export_timesheet(resources.database, caller, query, path)
+    await exports.export_timesheet(session, resources.database.url, caller, query, path)
     return FileResponse(path, media_type=PDF_TYPE, headers=build_download_headers(query, "pdf"))
 
 
 @router.get("/photos", responses=describe_file_response(ZIP_TYPE))
 async def export_photos(
-    session: AutocommitSession,
+    session: RequestSession,
     resources: AppResources,
     caller: Admin,
     query: Annotated[DateRangeQuery, Query()],

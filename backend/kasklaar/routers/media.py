@@ -5,7 +5,14 @@ from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 
 from kasklaar.limits import MAX_PHOTO_BODY_BYTES
-from kasklaar.routers.dependencies import AnyMember, AppResources, AutocommitSession, SignedIn
+from kasklaar.routers.dependencies import (
+    AnyMember,
+    AppResources,
+    BearerCredentials,
+    RequestSession,
+    authenticate_token,
+    require_token,
+)
 from kasklaar.schemas.photo import PhotoResponse, PhotoSize, PhotoUpload
 from kasklaar.services import photos
 
@@ -27,8 +34,9 @@ PHOTO_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable", "Vary"
     openapi_extra={"requestBody": UPLOAD_BODY},
 )
 async def upload_photo(
-    resources: AppResources, identity: SignedIn, request: Request
+    resources: AppResources, credentials: BearerCredentials, request: Request
 ) -> PhotoResponse:
+    identity = await authenticate_token(resources, require_token(credentials))
     async with resources.database.open_autocommit_session() as session:
         await photos.check_upload_allowed(session, identity)
     async with request.form(max_files=1, max_fields=5) as form:
@@ -46,7 +54,7 @@ async def upload_photo(
     "/media/{photo_id}", response_class=Response, responses={200: {"content": JPEG_CONTENT}}
 )
 async def get_photo(
-    session: AutocommitSession,
+    session: RequestSession,
     resources: AppResources,
     caller: AnyMember,
     photo_id: UUID,

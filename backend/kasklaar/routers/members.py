@@ -3,15 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from kasklaar.routers.dependencies import (
-    Admin,
-    AppResources,
-    AutocommitSession,
-    Transaction,
-)
-from kasklaar.schemas.common import (
-    PageQuery,
-)
+from kasklaar.routers.dependencies import Admin, AppResources, RequestSession
+from kasklaar.schemas.common import PageQuery
 from kasklaar.schemas.member import (
     InviteOptions,
     MemberCreate,
@@ -19,30 +12,28 @@ from kasklaar.schemas.member import (
     MemberResponse,
     MemberUpdate,
 )
-from kasklaar.services import (
-    members,
-)
+from kasklaar.services import members
 
 router = APIRouter(tags=["members"])
 
 
 @router.get("/members")
 async def list_members(
-    session: AutocommitSession, caller: Admin, query: Annotated[PageQuery, Query()]
+    session: RequestSession, caller: Admin, query: Annotated[PageQuery, Query()]
 ) -> MemberPage:
     return await members.list_members(session, caller, query)
 
 
 @router.post("/members", status_code=201)
 async def invite_member(
-    session: Transaction, resources: AppResources, caller: Admin, request: MemberCreate
+    session: RequestSession, resources: AppResources, caller: Admin, request: MemberCreate
 ) -> MemberResponse:
     return await members.invite_member(session, resources.mailer, caller, request)
 
 
 @router.patch("/members/{member_id}")
 async def update_member(
-    session: Transaction,
+    session: RequestSession,
     resources: AppResources,
     caller: Admin,
     member_id: UUID,
@@ -53,7 +44,7 @@ async def update_member(
 
 @router.post("/members/{member_id}/resend-invite", status_code=204)
 async def resend_invite(
-    session: Transaction,
+    session: RequestSession,
     resources: AppResources,
     caller: Admin,
     member_id: UUID,

@@ -11,7 +11,6 @@ from pydantic import (
     BeforeValidator,
     EmailStr,
     Field,
-    PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
@@ -19,6 +18,7 @@ from pydantic import (
 from kasklaar.domain.shift_totals import ZERO
 from kasklaar.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH, MIN_REASON_LENGTH
 
+FIXED_DECIMAL_PATTERN = r"^-?[0-9]+\.[0-9]{2}$"
 ENTERED_DECIMAL_PATTERN = r"^[+-]?[0-9]{1,8}(\.[0-9]{1,2})?$"
 
 
@@ -29,10 +29,6 @@ def parse_decimal(value: object) -> Decimal:
         )
     # The addition gives two decimals and turns -0 into 0.
     return Decimal(value) + ZERO
-
-
-def format_decimal(value: Decimal) -> str:
-    return f"{value:.2f}"
 
 
 def reject_zero(value: Decimal) -> Decimal:
@@ -53,11 +49,10 @@ def replace_blank_with_none(value: str | None) -> str | None:
     return value or None
 
 
-# Amounts and hours are decimal strings in JSON, never numbers.
+# Amounts and hours are decimal strings in JSON, never numbers. The value brings its two decimals
+# from its NUMERIC column, `parse_decimal` or `round_to_hundredths`, and a sum keeps them.
 FixedDecimal = Annotated[
-    Decimal,
-    PlainSerializer(format_decimal),
-    WithJsonSchema({"type": "string", "pattern": r"^-?[0-9]+\.[0-9]{2}$"}),
+    Decimal, WithJsonSchema({"type": "string", "pattern": FIXED_DECIMAL_PATTERN})
 ]
 _ENTERED_DECIMAL = BeforeValidator(parse_decimal)
 _ENTERED_DECIMAL_SCHEMA = WithJsonSchema({"type": "string", "pattern": ENTERED_DECIMAL_PATTERN})

@@ -27,6 +27,9 @@ class Totals(ShiftTotals):
     net_result_srd: FixedDecimal = ZERO
 
 
+NO_TOTALS = Totals()
+
+
 class ReportQuery(BaseModel):
     period: Period
     date: CalendarDate

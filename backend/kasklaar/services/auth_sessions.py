@@ -13,6 +13,7 @@ from kasklaar.domain.periods import get_current_time
 from kasklaar.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from kasklaar.models import Account, AuthSession, Member
 from kasklaar.services.events import SESSION_REVOKED, Event, publish_event
+from kasklaar.services.rows import execute_statement
 from kasklaar.services.scope import Caller
 
 SESSION_LIFETIME = timedelta(days=90)
@@ -26,6 +27,7 @@ IDENTITY_QUERY = (
         Account.email,
         Member.id.label("member_id"),
         Member.business_id,
+        Member.display_name,
         Member.role,
         Member.shop_ids,
         Member.hourly_wage_srd,
@@ -75,7 +77,8 @@ def decode_session_id(token: str, jwt_key: jwt.Key) -> UUID:
 async def get_identity(session: AsyncSession, session_id: UUID) -> Identity:
     """Resolve a session in one query. Use extends its lifetime, at most once a day."""
     now = get_current_time()
-    row = (await session.execute(IDENTITY_QUERY, {"session_id": session_id})).one_or_none()
+    result = await execute_statement(session, IDENTITY_QUERY, {"session_id": session_id})
+    row = result.one_or_none()
     if row is None or row.expires_at <= now:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "token is expired or revoked")
     if row.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
@@ -90,6 +93,7 @@ async def get_identity(session: AsyncSession, session_id: UUID) -> Identity:
             account_id=row.account_id,
             member_id=row.member_id,
             business_id=row.business_id,
+            display_name=row.display_name,
             role=row.role,
             shop_ids=row.shop_ids,
             hourly_wage_srd=row.hourly_wage_srd,

@@ -6,16 +6,17 @@ from uuid import UUID
 from sqlalchemy import false, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasklaar.models import CashMovement, Shift, Shop
+from kasklaar.domain.periods import get_local_date
+from kasklaar.models import CashMovement, Shift
 from kasklaar.schemas.cash_movement import CashMovementResponse
 from kasklaar.schemas.common import PageQuery
 from kasklaar.schemas.shift import ShiftResponse
-from kasklaar.schemas.till import CashBookEntry, CashBookPage
+from kasklaar.schemas.till import CashBookPage
 from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.opening_float import MIN_UUID, calculate_opening_float
 from kasklaar.services.pagination import PagedList
 from kasklaar.services.rows import Row, RowSelect, select_fields
-from kasklaar.services.scope import Caller, get_visible
+from kasklaar.services.scope import Caller, check_shop_visible
 
 
 def _select_counts(shape: FilterShape) -> RowSelect:
@@ -50,13 +51,17 @@ async def get_cash_book(
     shape, parameters = bind_filters(caller, shop_id=shop_id)
     # Merged here, because PostgreSQL sorts the shop's whole history for a UNION of the two.
     rows = await COUNT_LIST.fetch_rows(session, shape, parameters, query)
+    if len(rows) > query.limit:
+        # The counts alone fill the page, so no movement before their first day can be on it.
+        first_date = get_local_date(rows[-1]["occurred_at"])
+        shape, parameters = bind_filters(caller, shop_id=shop_id, start_date=first_date)
     rows += await MOVEMENT_LIST.fetch_rows(session, shape, parameters, query)
     if not rows:
-        await get_visible(session, caller, Shop, shop_id)
+        await check_shop_visible(session, caller, shop_id)
     rows.sort(key=COUNT_LIST.get_key, reverse=True)
     rows, next_cursor = COUNT_LIST.split_page(rows, query)
 
-    entries: list[CashBookEntry] = []
+    entries: list[Row] = []
     running_amount_srd = None
     for row in reversed(rows):
         if row["is_count"]:
@@ -67,13 +72,12 @@ async def get_cash_book(
             if not row["voided"]:
                 running_amount_srd += row["signed_amount_srd"]
         entries.append(
-            CashBookEntry(
-                id=row["id"],
-                occurred_at=row["occurred_at"],
-                running_amount_srd=running_amount_srd,
-                shift=row if row["is_count"] else None,
-                movement=None if row["is_count"] else row,
-            )
+            {
+                "id": row["id"],
+                "occurred_at": row["occurred_at"],
+                "running_amount_srd": running_amount_srd,
+                "shift" if row["is_count"] else "movement": row,
+            }
         )
     return CashBookPage(items=entries[::-1], next_cursor=next_cursor)
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.enums import AuditAction, MovementType, ReconciliationCause, Role
 from kasklaar.domain.request_clock import RequestClock
 from kasklaar.errors import ConflictError, ErrorCode, RuleViolationError
-from kasklaar.models import CashMovement, Shop
+from kasklaar.models import CashMovement
 from kasklaar.schemas.cash_movement import (
     CashMovementCreate,
     CashMovementPage,
@@ -27,7 +27,7 @@ from kasklaar.services.movement_rules import (
 from kasklaar.services.pagination import PagedList
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
-from kasklaar.services.scope import Caller, get_visible, reject_self_approval
+from kasklaar.services.scope import Caller, check_shop_visible, get_visible, reject_self_approval
 
 
 def _select_movements(shape: FilterShape) -> RowSelect:
@@ -76,7 +76,7 @@ async def create_cash_movement(
     if caller.role == Role.EMPLOYEE or not caller.has_shop(request.shop_id):
         occurred_at = await resolve_time_in_own_shift(session, caller, request.shop_id, occurred_at)
     else:
-        await get_visible(session, caller, Shop, request.shop_id)
+        await check_shop_visible(session, caller, request.shop_id)
     await lock_shops(session, request.shop_id)
     movement = CashMovement(
         shop_id=request.shop_id,

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.enums import Role
 from kasklaar.domain.periods import get_current_date
 from kasklaar.models import CashMovement, Shift, Shop
-from kasklaar.schemas.report import DashboardResponse, DashboardShop, Totals
+from kasklaar.schemas.report import NO_TOTALS, DashboardResponse
 from kasklaar.services.filters import bind_filters
 from kasklaar.services.rows import RowSelect, fetch_rows
 from kasklaar.services.scope import Caller, get_scope_condition
@@ -20,14 +20,16 @@ async def get_dashboard(session: AsyncSession, caller: Caller) -> DashboardRespo
     shape, parameters = bind_filters(caller, start_date=today, end_date=today)
     total_rows = await fetch_rows(session, select_totals(shape, "shop_id"), parameters)
     # The row for all shops has shop_id None.
-    totals_by_shop_id = {row["shop_id"]: Totals.model_validate(row) for row in total_rows}
+    totals_by_shop_id = {row["shop_id"]: row for row in total_rows}
 
     shops = []
     for row in await fetch_rows(session, _select_shop_states(caller.role), parameters):
         totals = totals_by_shop_id.get(row["shop_id"])
         if row["active"] or row["open_shift_count"] or row["flagged_shift_count"] or totals:
-            totals = totals or Totals()
-            shops.append(DashboardShop(**row, closed_shift_count=totals.shift_count, totals=totals))
+            closed_shift_count = totals["shift_count"] if totals else 0
+            shops.append(
+                row | {"closed_shift_count": closed_shift_count, "totals": totals or NO_TOTALS}
+            )
     return DashboardResponse(date=today, totals=totals_by_shop_id[None], shops=shops)
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.enums import Entity, Role
 from kasklaar.models import CashMovement, CorrectionRequest, Expense, Shift
 from kasklaar.schemas.event import EventMessage
+from kasklaar.services.rows import execute_statement
 from kasklaar.services.scope import Caller
 
 EVENT_CHANNEL = "kasklaar_events"
@@ -34,7 +35,7 @@ class Event(BaseModel):
 
 async def publish_event(session: AsyncSession, event: Event) -> None:
     """PostgreSQL delivers the event to every server process when the transaction commits."""
-    await session.execute(NOTIFY_STATEMENT, {"payload": event.model_dump_json()})
+    await execute_statement(session, NOTIFY_STATEMENT, {"payload": event.model_dump_json()})
 
 
 async def publish_change(

@@ -8,7 +8,7 @@ from kasklaar.domain.enums import AuditAction
 from kasklaar.domain.request_clock import RequestClock
 from kasklaar.errors import ConflictError, ErrorCode
 from kasklaar.limits import MAX_PAGE_SIZE
-from kasklaar.models import Expense, Shop
+from kasklaar.models import Expense
 from kasklaar.schemas.audit_entry import AuditEntryQuery
 from kasklaar.schemas.expense import (
     ExpenseCreate,
@@ -26,13 +26,13 @@ from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.locks import lock_record_creation
 from kasklaar.services.pagination import PagedList
 from kasklaar.services.photos import check_own_photo
-from kasklaar.services.rows import RowSelect, select_fields
-from kasklaar.services.scope import Caller, check_visible_if_given, get_visible
+from kasklaar.services.rows import RowSelect, fetch_rows, fetch_value, select_fields
+from kasklaar.services.scope import Caller, check_shop_visible, get_visible
 from kasklaar.services.totals import sum_or_zero
 
 CLEARABLE_FIELDS = {"note", "receipt_photo_id"}
-OWN_EXPENSE_QUERY = select(Expense).filter_by(
-    created_by=bindparam("member_id"), client_id=bindparam("client_id")
+OWN_EXPENSE_QUERY = select_fields(Expense, ExpenseResponse).where(
+    Expense.created_by == bindparam("member_id"), Expense.client_id == bindparam("client_id")
 )
 
 
@@ -57,7 +57,7 @@ async def list_expenses(session: AsyncSession, caller: Caller, query: ExpenseQue
     expenses, next_cursor = await EXPENSE_LIST.fetch_page(session, shape, parameters, query)
     total_srd = None
     if query.cursor is None:
-        total_srd = await session.scalar(_select_total(shape), parameters)
+        total_srd = await fetch_value(session, _select_total(shape), parameters)
     return ExpensePage(items=expenses, next_cursor=next_cursor, total_srd=total_srd)
 
 
@@ -75,13 +75,11 @@ async def create_expense(
     session: AsyncSession, caller: Caller, clock: RequestClock, request: ExpenseCreate
 ) -> ExpenseResponse:
     await lock_record_creation(session, caller)
-    stored_expense = await session.scalar(
-        OWN_EXPENSE_QUERY, {"member_id": caller.member_id, "client_id": request.client_id}
-    )
-    if stored_expense is not None:
-        return ExpenseResponse.model_validate(stored_expense)
+    key = {"member_id": caller.member_id, "client_id": request.client_id}
+    if stored_rows := await fetch_rows(session, OWN_EXPENSE_QUERY, key):
+        return ExpenseResponse.model_validate(stored_rows[0])
 
-    await get_visible(session, caller, Shop, request.shop_id)
+    await check_shop_visible(session, caller, request.shop_id)
     if request.receipt_photo_id is not None:
         await check_own_photo(session, caller.account_id, request.receipt_photo_id)
     payment_time = None
@@ -113,7 +111,7 @@ async def update_expense(
     request: ExpenseUpdate,
 ) -> ExpenseResponse:
     expense = await _lock_active_expense(session, caller, expense_id)
-    await check_visible_if_given(session, caller, Shop, request.shop_id)
+    await check_shop_visible(session, caller, request.shop_id)
     if (
         request.receipt_photo_id is not None
         and request.receipt_photo_id != expense.receipt_photo_id

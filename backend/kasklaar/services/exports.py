@@ -9,7 +9,6 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.adapters.media_store import MediaStore
-from kasklaar.database import Database
 from kasklaar.domain.periods import get_current_time
 from kasklaar.errors import NotFoundError
 from kasklaar.exports.document import Document
@@ -21,31 +20,32 @@ from kasklaar.models import Business, Member, Shift, Shop
 from kasklaar.schemas.export import ExportQuery, TimesheetQuery
 from kasklaar.schemas.report import DateRangeQuery
 from kasklaar.services.date_ranges import validate_date_range
-from kasklaar.services.scope import Caller, check_visible_if_given, get_scope_condition, get_visible
+from kasklaar.services.scope import Caller, check_shop_visible, get_scope_condition, get_visible
 
 
 async def export_workbook(
-    database: Database, caller: Caller, query: ExportQuery, path: Path
+    session: AsyncSession, database_url: str, caller: Caller, query: ExportQuery, path: Path
 ) -> None:
-    async with database.open_autocommit_session() as session:
-        document = await _prepare_document(session, caller, query)
-    await run_in_worker(database.url, partial(write_workbook, document, path))
+    document = await _prepare_document(session, caller, query)
+    # Returns the connection to the pool while the worker writes.
+    await session.close()
+    await run_in_worker(database_url, partial(write_workbook, document, path))
 
 
 async def export_timesheet(
-    database: Database, caller: Caller, query: TimesheetQuery, path: Path
+    session: AsyncSession, database_url: str, caller: Caller, query: TimesheetQuery, path: Path
 ) -> None:
-    async with database.open_autocommit_session() as session:
-        member = await _get_timesheet_member(session, caller, query.member_id or caller.member_id)
-        document = await _prepare_document(session, caller, query)
-    await run_in_worker(database.url, partial(write_timesheet, document, member, path))
+    member = await _get_timesheet_member(session, caller, query.member_id or caller.member_id)
+    document = await _prepare_document(session, caller, query)
+    await session.close()
+    await run_in_worker(database_url, partial(write_timesheet, document, member, path))
 
 
 async def export_photos(
     session: AsyncSession, media_store: MediaStore, caller: Caller, query: DateRangeQuery
 ) -> AsyncIterator[bytes]:
     validate_date_range(query.start_date, query.end_date)
-    await check_visible_if_given(session, caller, Shop, query.shop_id)
+    await check_shop_visible(session, caller, query.shop_id)
     entries = await list_archive_entries(session, caller, query)
     return stream_archive(media_store, entries, get_current_time())
 

@@ -13,9 +13,8 @@ from kasklaar.domain.enums import Role
 from kasklaar.domain.periods import get_day_end, get_day_start
 from kasklaar.models import CashMovement, Expense, Shift
 from kasklaar.schemas.report import DateRangeQuery
+from kasklaar.services.rows import Parameters
 from kasklaar.services.scope import Caller, ScopedRecord, get_scope_condition
-
-Parameters = dict[str, Any]
 
 # A shift counts toward the day of its clock-in.
 TIME_COLUMNS = {Shift: Shift.clock_in_at, CashMovement: CashMovement.occurred_at}

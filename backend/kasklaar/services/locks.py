@@ -7,10 +7,11 @@ expense, shops by id, the business. A change of members takes the member list, t
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, func, select
+from sqlalchemy import ARRAY, BigInteger, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.models import Account, Business, CashMovement, CorrectionRequest, Shift, Shop
+from kasklaar.services.rows import execute_statement
 from kasklaar.services.scope import Caller, get_visible
 
 ShopRecordT = TypeVar("ShopRecordT", Shift, CashMovement, CorrectionRequest)
@@ -18,7 +19,7 @@ ShopRecordT = TypeVar("ShopRecordT", Shift, CashMovement, CorrectionRequest)
 ADVISORY_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
 SHOP_LOCK_STATEMENT = (
     select(Shop.id)
-    .where(Shop.id.in_(bindparam("shop_ids", expanding=True)))
+    .where(Shop.id == any_(bindparam("shop_ids", type_=ARRAY(Uuid))))
     .order_by(Shop.id)
     .with_for_update(key_share=True)
 )
@@ -36,12 +37,12 @@ async def lock_member_list(session: AsyncSession, caller: Caller) -> None:
 
 async def _take_advisory_lock(session: AsyncSession, record_id: UUID) -> None:
     lock_key = int.from_bytes(record_id.bytes[:8], signed=True)
-    await session.execute(ADVISORY_LOCK_STATEMENT, {"key": lock_key})
+    await execute_statement(session, ADVISORY_LOCK_STATEMENT, {"key": lock_key})
 
 
 async def lock_shops(session: AsyncSession, *shop_ids: UUID) -> None:
     """Serialize changes to the shops' tills and shifts, so that none can miss another."""
-    await session.execute(SHOP_LOCK_STATEMENT, {"shop_ids": list(shop_ids)})
+    await execute_statement(session, SHOP_LOCK_STATEMENT, {"shop_ids": list(shop_ids)})
 
 
 async def get_with_shop_lock(

@@ -23,10 +23,12 @@ MEMBERSHIP_QUERY = (
 )
 
 
+async def accept_waiting_invite(session: AsyncSession, identity: Identity) -> Identity:
+    await accept_invite(session, await lock_account(session, identity.email))
+    return await get_identity(session, identity.session_id)
+
+
 async def get_me(session: AsyncSession, identity: Identity) -> MeResponse:
-    if identity.caller is None:
-        await accept_invite(session, await lock_account(session, identity.email))
-        identity = await get_identity(session, identity.session_id)
     caller = identity.caller
     if caller is None:
         return MeResponse(email=identity.email)

@@ -38,7 +38,7 @@ async def resolve_shop_ids(
 ) -> list[UUID]:
     """Return the new assignment. Shops outside the caller's scope stay as they are."""
     kept_ids = {shop_id for shop_id in current_ids if not caller.has_shop(shop_id)}
-    visible_ids = {shop.id for shop in await list_shops_by_name(session, caller)}
+    visible_ids = {shop["id"] for shop in await list_shops_by_name(session, caller)}
     unknown_ids = set(requested_ids) - visible_ids - kept_ids
     if unknown_ids:
         raise NotFoundError(Shop.__tablename__, min(unknown_ids))

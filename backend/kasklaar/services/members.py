@@ -39,7 +39,8 @@ MEMBER_LIST = PagedList(_select_members, "created_at", "id")
 
 def build_member_response(caller: Caller, member: Member | Row) -> MemberResponse:
     response = MemberResponse.model_validate(member)
-    response.shop_ids = [shop_id for shop_id in response.shop_ids if caller.has_shop(shop_id)]
+    if caller.role != Role.OWNER:
+        response.shop_ids = [shop_id for shop_id in response.shop_ids if caller.has_shop(shop_id)]
     return response
 
 

@@ -10,10 +10,10 @@ from kasklaar.domain.enums import Role
 from kasklaar.domain.request_clock import MAX_CLOCK_SKEW
 from kasklaar.domain.shift_totals import MAX_SHIFT_DURATION
 from kasklaar.errors import ErrorCode, RuleViolationError
-from kasklaar.models import CashMovement, Shift, Shop
+from kasklaar.models import CashMovement, Shift
 from kasklaar.schemas.till import OpeningFloatResponse
 from kasklaar.services.opening_float import find_next_counted_shift
-from kasklaar.services.scope import Caller, get_visible, reject_self_approval
+from kasklaar.services.scope import Caller, check_shop_visible, reject_self_approval
 from kasklaar.services.shift_opening import find_open_shift
 
 # Two requests of one phone can each be off by the uncorrected skew, in opposite directions.
@@ -47,7 +47,7 @@ async def resolve_time_in_own_shift(
     ):
         return open_shift.clock_in_at
 
-    await get_visible(session, caller, Shop, shop_id)
+    await check_shop_visible(session, caller, shop_id)
     raise RuleViolationError(
         ErrorCode.MOVEMENT_OUTSIDE_SHIFT,
         f"the caller had no shift at shop_id={shop_id} at occurred_at={occurred_at.isoformat()}",

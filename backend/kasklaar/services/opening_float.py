@@ -28,7 +28,7 @@ from kasklaar.domain.shift_totals import ZERO
 from kasklaar.models import CashMovement, Shift, Shop
 from kasklaar.schemas.till import FloatMovement, OpeningFloatResponse
 from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
-from kasklaar.services.scope import Caller, get_visible
+from kasklaar.services.scope import Caller, check_shop_visible
 
 MIN_UUID = UUID(int=0)
 MAX_UUID = UUID(int=2**128 - 1)
@@ -147,7 +147,7 @@ async def get_current_opening_float(
     session: AsyncSession, caller: Caller, shop_id: UUID
 ) -> OpeningFloatResponse:
     if caller.has_shop(shop_id) or not await _has_open_shift(session, caller, shop_id):
-        await get_visible(session, caller, Shop, shop_id)
+        await check_shop_visible(session, caller, shop_id)
     return await calculate_opening_float(session, shop_id, get_current_time())
 
 

@@ -15,8 +15,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.errors import ErrorCode, RuleViolationError
 from kasklaar.schemas.common import PageQuery
 from kasklaar.schemas.fields import CalendarDate, Timestamp
-from kasklaar.services.filters import FilterShape, Parameters
-from kasklaar.services.rows import Row, RowSelect, fetch_rows
+from kasklaar.services.filters import FilterShape
+from kasklaar.services.rows import Parameters, Row, RowSelect, fetch_rows
 
 # Validates each value of a cursor, by the Python type of its column.
 VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {

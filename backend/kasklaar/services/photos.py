@@ -17,7 +17,7 @@ from kasklaar.models import Expense, Member, Photo, Shift
 from kasklaar.schemas.photo import PhotoResponse, PhotoSize, PhotoUpload
 from kasklaar.services.auth_sessions import Identity
 from kasklaar.services.rate_limits import consume_rate_limit
-from kasklaar.services.rows import RowSelect
+from kasklaar.services.rows import RowSelect, fetch_value
 from kasklaar.services.scope import Caller, get_scope_condition
 
 # A decoded photo takes tens of megabytes, so few are decoded at a time.
@@ -82,7 +82,9 @@ async def _reencode_in_thread(upload: PhotoUpload) -> EncodedPhoto:
 
 
 async def check_own_photo(session: AsyncSession, account_id: UUID, photo_id: UUID) -> None:
-    if not await session.scalar(OWN_PHOTO_QUERY, {"photo_id": photo_id, "account_id": account_id}):
+    if not await fetch_value(
+        session, OWN_PHOTO_QUERY, {"photo_id": photo_id, "account_id": account_id}
+    ):
         raise NotFoundError(Photo.__tablename__, photo_id)
 
 
@@ -90,7 +92,7 @@ async def read_photo(
     session: AsyncSession, media_store: MediaStore, caller: Caller, photo_id: UUID, size: PhotoSize
 ) -> bytes:
     parameters = caller.scope_parameters | {"photo_id": photo_id, "account_id": caller.account_id}
-    if not await session.scalar(_select_visibility(caller.role), parameters):
+    if not await fetch_value(session, _select_visibility(caller.role), parameters):
         raise NotFoundError(Photo.__tablename__, photo_id)
     await session.close()
     return await media_store.read_file(get_storage_key(photo_id, size))

@@ -1,14 +1,18 @@
-"""Reads rows as dictionaries, which Pydantic validates four times as fast as ORM objects."""
+"""Runs statements that need no ORM objects.
 
+Rows come back as dictionaries, which Pydantic validates four times as fast as ORM objects.
+"""
+
+from collections.abc import Sequence
 from typing import Any
 
 from pydantic import BaseModel
-from sqlalchemy import Select, select
+from sqlalchemy import CursorResult, Executable, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.models import Base
-from kasklaar.services.filters import Parameters
 
+Parameters = dict[str, Any]
 Row = dict[str, Any]
 RowSelect = Select[*tuple[Any, ...]]
 
@@ -19,9 +23,22 @@ def select_fields(model: type[Base], response_model: type[BaseModel]) -> RowSele
     return select(*(getattr(model, name).label(name) for name in names))
 
 
+async def execute_statement(
+    session: AsyncSession, statement: Executable, parameters: Parameters | Sequence[Parameters]
+) -> CursorResult[*tuple[Any, ...]]:
+    """Flush as `session.execute` does, but skip its processing of the statement and each row."""
+    await session.flush()
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
+
+
 async def fetch_rows(
     session: AsyncSession, statement: RowSelect, parameters: Parameters
 ) -> list[Row]:
-    result = await session.execute(statement, parameters)
+    result = await execute_statement(session, statement, parameters)
     names = list(result.keys())
     return [dict(zip(names, values, strict=True)) for values in result.all()]
+
+
+async def fetch_value(session: AsyncSession, statement: RowSelect, parameters: Parameters) -> Any:
+    return (await execute_statement(session, statement, parameters)).scalar_one()

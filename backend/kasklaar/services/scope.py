@@ -6,7 +6,7 @@ from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, bindparam, false, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, exists, false, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,6 +21,7 @@ from kasklaar.models import (
     Shift,
     Shop,
 )
+from kasklaar.services.rows import RowSelect, fetch_value
 
 ScopedRecord = Shop | Member | Shift | Expense | CashMovement | CorrectionRequest | AuditEntry
 ScopedT = TypeVar(
@@ -41,6 +42,7 @@ class Caller:
     account_id: UUID
     member_id: UUID
     business_id: UUID
+    display_name: str
     role: Role
     shop_ids: list[UUID]
     hourly_wage_srd: Decimal
@@ -118,12 +120,19 @@ async def get_visible(
     return record
 
 
-async def check_visible_if_given(
-    session: AsyncSession, caller: Caller, model: type[ScopedT], record_id: UUID | None
-) -> None:
-    """Raise NotFoundError when an optional id names a record outside the scope."""
-    if record_id is not None:
-        await get_visible(session, caller, model, record_id)
+@cache
+def _select_shop_visibility(role: Role) -> RowSelect:
+    return select(exists().where(get_scope_condition(role, Shop), Shop.id == bindparam("id")))
+
+
+async def check_shop_visible(session: AsyncSession, caller: Caller, shop_id: UUID | None) -> None:
+    """Raise NotFoundError for a shop outside the scope. None stands for no particular shop."""
+    # Only shops of the member's own business can be assigned.
+    if shop_id is None or shop_id in caller.shop_ids:
+        return
+    statement = _select_shop_visibility(caller.role)
+    if not await fetch_value(session, statement, caller.scope_parameters | {"id": shop_id}):
+        raise NotFoundError(Shop.__tablename__, shop_id)
 
 
 def require_role(caller: Caller, *allowed_roles: Role) -> None:

@@ -2,10 +2,12 @@
 
 from datetime import datetime
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, literal_column, select, update
+from sqlalchemy import bindparam, exists, func, insert, literal_column, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from kasklaar.domain.enums import AuditAction, ReconciliationCause, Role, ShiftStatus
 from kasklaar.domain.request_clock import RequestClock
@@ -17,7 +19,7 @@ from kasklaar.domain.shift_totals import (
     calculate_labor_cost,
 )
 from kasklaar.errors import ConflictError, ErrorCode, NotFoundError, RuleViolationError
-from kasklaar.models import BanknoteCount, Business, Member, Shift, Shop
+from kasklaar.models import BanknoteCount, Business, Member, Photo, Shift, Shop
 from kasklaar.schemas.shift import (
     CloseShiftRequest,
     ForceCloseRequest,
@@ -30,14 +32,25 @@ from kasklaar.services.events import publish_change
 from kasklaar.services.locks import get_with_shop_lock
 from kasklaar.services.movement_rules import require_confirmation_of_own_movements
 from kasklaar.services.opening_float import calculate_opening_float
-from kasklaar.services.photos import check_own_photo
+from kasklaar.services.photos import IS_OWN_PHOTO
 from kasklaar.services.reconciliation import reconcile_next_count
+from kasklaar.services.rows import Row, execute_statement
 from kasklaar.services.scope import Caller, reject_self_approval
 from kasklaar.services.shift_details import get_shift_detail
 
 IS_STORED_CLOSE = Shift.close_client_id == bindparam("close_client_id")
+OTHER_SHIFT = aliased(Shift)
 OWN_SHIFT_QUERY = (
-    select(Shift)
+    select(
+        Shift,
+        IS_OWN_PHOTO,
+        exists().where(
+            OTHER_SHIFT.member_id == Shift.member_id, OTHER_SHIFT.clock_out_at > Shift.clock_in_at
+        ),
+        select(func.max(OTHER_SHIFT.counted_at))
+        .where(OTHER_SHIFT.shop_id == Shift.shop_id)
+        .scalar_subquery(),
+    )
     .where(
         Shift.member_id.in_(select(Member.id).filter_by(auth_user_id=bindparam("account_id"))),
         IS_STORED_CLOSE | (Shift.client_id == bindparam("shift_client_id")),
@@ -55,7 +68,6 @@ SLIP_NUMBER_STATEMENT = (
     .where(Business.id == bindparam("business_id"))
     .values(last_slip_number=Business.last_slip_number + 1)
     .returning(Business.last_slip_number, Business.tolerance_srd)
-    .execution_options(synchronize_session=False)
 )
 MARK_OVERLAPS_STATEMENT = (
     update(Shift)
@@ -66,15 +78,25 @@ MARK_OVERLAPS_STATEMENT = (
     )
     .values(overlapping=True)
     .returning(Shift.id)
-    .execution_options(synchronize_session=False)
 )
+BANKNOTE_COUNT_STATEMENT = insert(BanknoteCount)
+
+
+class CloseState(NamedTuple):
+    """A row of `OWN_SHIFT_QUERY`. It spares a punctual close the queries for late arrivals."""
+
+    shift: Shift
+    is_own_photo: bool
+    may_overlap: bool
+    shop_last_counted_at: datetime | None
 
 
 async def close_shift(
     session: AsyncSession, identity: Identity, clock: RequestClock, request: CloseShiftRequest
 ) -> ShiftResponse:
     """Store a cash count. It takes an `Identity` because a deactivated member may still close."""
-    shift = await _lock_own_shift(session, identity, request)
+    state = await _lock_own_shift(session, identity, request)
+    shift = state.shift
     if shift.close_client_id == request.client_id:
         return ShiftResponse.model_validate(shift)
     if shift.counted_at is not None:
@@ -88,7 +110,8 @@ async def close_shift(
             f"clock_out_at={count_time.value.isoformat()} is more than 24 hours after "
             f"clock_in_at={shift.clock_in_at.isoformat()}",
         )
-    await check_own_photo(session, identity.account_id, request.sheet_photo_id)
+    if not state.is_own_photo:
+        raise NotFoundError(Photo.__tablename__, request.sheet_photo_id)
     opening_float = await calculate_opening_float(
         session, shift.shop_id, count_time.value, shift.client_id
     )
@@ -96,17 +119,25 @@ async def close_shift(
         await require_confirmation_of_own_movements(session, shift, opening_float)
     slip_number, tolerance_srd = await _allocate_slip_number(session, shift.business_id)
     if not shift.force_closed:
-        await _set_clock_out(session, shift, count_time.value)
+        if state.may_overlap:
+            await _mark_overlaps(session, shift, count_time.value)
+        _set_clock_out(shift, count_time.value)
 
     _set_cash_count(shift, request, opening_float.opening_float_srd, tolerance_srd)
     shift.slip_number = slip_number
     shift.counted_at = count_time.value
     shift.close_received_at = clock.received_at
     shift.time_replaced = shift.time_replaced or count_time.is_replaced
-    session.add_all(_build_banknote_counts(shift.id, request))
-    await reconcile_next_count(
-        session, ReconciliationCause.LATE_COUNT, shift.shop_id, count_time.value, shift.client_id
-    )
+    if banknote_counts := _build_banknote_counts(shift.id, request):
+        await execute_statement(session, BANKNOTE_COUNT_STATEMENT, banknote_counts)
+    if state.shop_last_counted_at is not None and state.shop_last_counted_at >= count_time.value:
+        await reconcile_next_count(
+            session,
+            ReconciliationCause.LATE_COUNT,
+            shift.shop_id,
+            count_time.value,
+            shift.client_id,
+        )
     await publish_change(session, shift, "closed")
     return ShiftResponse.model_validate(shift)
 
@@ -132,7 +163,8 @@ async def force_close_shift(
             f"clock_in_at={shift.clock_in_at.isoformat()}",
         )
     before = take_snapshot(shift)
-    await _set_clock_out(session, shift, clock_out_at)
+    await _mark_overlaps(session, shift, clock_out_at)
+    _set_clock_out(shift, clock_out_at)
     shift.status = ShiftStatus.CLOSED
     shift.force_closed = True
     await write_audit_entry(session, caller, shift, AuditAction.FORCE_CLOSE, before)
@@ -142,31 +174,33 @@ async def force_close_shift(
 
 async def _lock_own_shift(
     session: AsyncSession, identity: Identity, request: CloseShiftRequest
-) -> Shift:
+) -> CloseState:
     """Return the shift that this close already ended, or else the one that it names."""
     parameters = {
         "account_id": identity.account_id,
         "close_client_id": request.client_id,
         "shift_client_id": request.shift_client_id,
+        "photo_id": request.sheet_photo_id,
     }
-    await session.execute(OWN_SHOP_LOCK_STATEMENT, parameters)
-    shift = await session.scalar(OWN_SHIFT_QUERY, parameters)
-    if shift is None:
+    await execute_statement(session, OWN_SHOP_LOCK_STATEMENT, parameters)
+    row = (await session.execute(OWN_SHIFT_QUERY, parameters)).one_or_none()
+    if row is None:
         identity.require_caller()
         raise NotFoundError(Shift.__tablename__, request.shift_client_id)
-    return shift
+    return CloseState(*row)
 
 
 async def _allocate_slip_number(session: AsyncSession, business_id: UUID) -> tuple[int, Decimal]:
     """Return the next slip number and the current tolerance. A rollback leaves no gap."""
-    result = await session.execute(SLIP_NUMBER_STATEMENT, {"business_id": business_id})
+    result = await execute_statement(session, SLIP_NUMBER_STATEMENT, {"business_id": business_id})
     slip_number, tolerance_srd = result.one()
     return slip_number, tolerance_srd
 
 
-async def _set_clock_out(session: AsyncSession, shift: Shift, clock_out_at: datetime) -> None:
-    """Set the hours and labor cost, and mark the member's shifts that overlap this one."""
-    overlapping_shifts = await session.scalars(
+async def _mark_overlaps(session: AsyncSession, shift: Shift, clock_out_at: datetime) -> None:
+    """Call while `shift` is open, so that it does not match itself."""
+    overlapping_shifts = await execute_statement(
+        session,
         MARK_OVERLAPS_STATEMENT,
         {
             "own_member_id": shift.member_id,
@@ -175,6 +209,9 @@ async def _set_clock_out(session: AsyncSession, shift: Shift, clock_out_at: date
         },
     )
     shift.overlapping = overlapping_shifts.first() is not None
+
+
+def _set_clock_out(shift: Shift, clock_out_at: datetime) -> None:
     shift.clock_out_at = clock_out_at
     shift.hours = calculate_hours(clock_out_at - shift.clock_in_at)
     shift.labor_cost_srd = calculate_labor_cost(shift.hours, shift.wage_at_shift_srd)
@@ -206,17 +243,21 @@ def _set_cash_count(
     shift.reviewed_at = None
 
 
-def _build_banknote_counts(shift_id: UUID, request: CloseShiftRequest) -> list[BanknoteCount]:
+def _build_banknote_counts(shift_id: UUID, request: CloseShiftRequest) -> list[Row]:
     counts = [
-        BanknoteCount(
-            shift_id=shift_id,
-            denomination=row.denomination,
-            quantity=row.quantity,
-            amount_srd=Decimal(row.denomination * row.quantity),
-        )
-        for row in request.banknotes
+        *(
+            (row.denomination, row.quantity, Decimal(row.denomination * row.quantity))
+            for row in request.banknotes
+        ),
+        (COINS_DENOMINATION, 0, request.coins_srd),
     ]
-    coins = BanknoteCount(
-        shift_id=shift_id, denomination=COINS_DENOMINATION, quantity=0, amount_srd=request.coins_srd
-    )
-    return [count for count in [*counts, coins] if count.amount_srd > 0]
+    return [
+        {
+            "shift_id": shift_id,
+            "denomination": denomination,
+            "quantity": quantity,
+            "amount_srd": amount_srd,
+        }
+        for denomination, quantity, amount_srd in counts
+        if amount_srd > 0
+    ]

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,7 +11,7 @@ from kasklaar.schemas.shift import ClockInRequest, ShiftResponse
 from kasklaar.services.events import publish_change
 from kasklaar.services.locks import lock_record_creation
 from kasklaar.services.opening_float import calculate_opening_float
-from kasklaar.services.rows import fetch_rows, select_fields
+from kasklaar.services.rows import Row, fetch_rows, select_fields
 from kasklaar.services.scope import Caller
 
 IS_OWN_SHIFT = Shift.member_id == bindparam("member_id")
@@ -17,7 +19,9 @@ OPEN_SHIFT_QUERY = select(Shift).where(IS_OWN_SHIFT, Shift.clock_out_at.is_(None
 STORED_OR_OPEN_SHIFT_QUERY = select_fields(Shift, ShiftResponse).where(
     IS_OWN_SHIFT, (Shift.client_id == bindparam("client_id")) | Shift.clock_out_at.is_(None)
 )
-SHOP_QUERY = select(Shop).filter_by(id=bindparam("shop_id"), business_id=bindparam("business_id"))
+SHOP_QUERY = select(Shop.name, Shop.active).where(
+    Shop.id == bindparam("shop_id"), Shop.business_id == bindparam("business_id")
+)
 
 
 async def find_open_shift(session: AsyncSession, caller: Caller) -> Shift | None:
@@ -34,7 +38,7 @@ async def clock_in(
         if row["client_id"] == request.client_id:
             return ShiftResponse.model_validate(row)
 
-    await _check_shop(session, caller, request)
+    shop = await _get_available_shop(session, caller, request.shop_id)
     if rows:
         raise ConflictError(ErrorCode.OPEN_SHIFT_EXISTS, f"shift_id={rows[0]['id']} is still open")
 
@@ -51,22 +55,25 @@ async def clock_in(
         wage_at_shift_srd=caller.hourly_wage_srd,
         opening_float_srd=opening_float.opening_float_srd,
         status=ShiftStatus.OPEN,
+        shop_name=shop["name"],
+        member_name=caller.display_name,
     )
     session.add(shift)
-    [row] = await fetch_rows(session, STORED_OR_OPEN_SHIFT_QUERY, key)
+    await session.flush()
     await publish_change(session, shift, "opened")
-    return ShiftResponse.model_validate(row)
+    return ShiftResponse.model_validate(shift)
 
 
-async def _check_shop(session: AsyncSession, caller: Caller, request: ClockInRequest) -> None:
-    shop = await session.scalar(
-        SHOP_QUERY, {"shop_id": request.shop_id, "business_id": caller.business_id}
-    )
-    if shop is None:
-        raise NotFoundError(Shop.__tablename__, request.shop_id)
-    if not caller.has_shop(shop.id):
+async def _get_available_shop(session: AsyncSession, caller: Caller, shop_id: UUID) -> Row:
+    parameters = {"shop_id": shop_id, "business_id": caller.business_id}
+    rows = await fetch_rows(session, SHOP_QUERY, parameters)
+    if not rows:
+        raise NotFoundError(Shop.__tablename__, shop_id)
+    if not caller.has_shop(shop_id):
         raise RuleViolationError(
-            ErrorCode.SHOP_NOT_ASSIGNED, f"shop_id={shop.id} is not assigned to the caller"
+            ErrorCode.SHOP_NOT_ASSIGNED, f"shop_id={shop_id} is not assigned to the caller"
         )
-    if not shop.active:
-        raise RuleViolationError(ErrorCode.SHOP_INACTIVE, f"shop_id={shop.id} is inactive")
+    [shop] = rows
+    if not shop["active"]:
+        raise RuleViolationError(ErrorCode.SHOP_INACTIVE, f"shop_id={shop_id} is inactive")
+    return shop

@@ -12,7 +12,7 @@ from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.events import Event, publish_event
 from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.pagination import PagedList
-from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
+from kasklaar.services.rows import Row, RowSelect, fetch_rows, select_fields
 from kasklaar.services.scope import Caller, get_visible
 
 SHOP_NAME_ORDER = (func.lower(Shop.name), Shop.id)
@@ -36,10 +36,12 @@ async def list_shops(session: AsyncSession, caller: Caller, query: PageQuery) ->
     return ShopPage(items=shops, next_cursor=next_cursor)
 
 
-async def list_shops_by_name(session: AsyncSession, caller: Caller) -> list[ShopResponse]:
-    shape, parameters = bind_filters(caller)
-    rows = await fetch_rows(session, _select_shops_by_name(shape), parameters)
-    return [ShopResponse.model_validate(row) for row in rows]
+async def list_shops_by_name(
+    session: AsyncSession, caller: Caller, shop_id: UUID | None = None
+) -> list[Row]:
+    """Return the caller's shops, or only the one with `shop_id`."""
+    shape, parameters = bind_filters(caller, id=shop_id)
+    return await fetch_rows(session, _select_shops_by_name(shape), parameters)
 
 
 async def create_shop(session: AsyncSession, caller: Caller, request: ShopCreate) -> ShopResponse:

@@ -8,19 +8,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import Period
 from kasklaar.domain.periods import ONE_DAY, get_current_date, get_day_start, get_period_range
-from kasklaar.models import Member, Shift, Shop
+from kasklaar.models import Member, Shift
 from kasklaar.schemas.report import (
     DateRangeQuery,
     HoursResponse,
-    MemberTotals,
     StaffReportResponse,
 )
 from kasklaar.services.date_ranges import validate_date_range
 from kasklaar.services.filters import FilterShape, bind_range_query
 from kasklaar.services.rows import Row, RowSelect, fetch_rows
-from kasklaar.services.scope import Caller, check_visible_if_given
+from kasklaar.services.scope import Caller, check_shop_visible
 from kasklaar.services.totals import (
     SHIFT_TOTAL_COLUMNS,
+    SQL_ZERO,
     build_closed_shift_condition,
     sum_or_zero,
     sum_shift_totals,
@@ -35,21 +35,21 @@ async def get_staff_report(
     session: AsyncSession, caller: Caller, query: DateRangeQuery
 ) -> StaffReportResponse:
     date_range = validate_date_range(query.start_date, query.end_date)
-    await check_visible_if_given(session, caller, Shop, query.shop_id)
+    await check_shop_visible(session, caller, query.shop_id)
     shape, parameters = bind_range_query(caller, query)
     rows = await fetch_rows(session, _select_member_totals(shape), parameters)
     # The rollup's row for all members has member_id None.
     row_by_member_id = {row["member_id"]: row for row in rows}
     totals = row_by_member_id.pop(None)
     members = [
-        MemberTotals(**row, totals=row, daily_differences=_list_daily_differences(row))
+        row | {"totals": row, "daily_differences": _list_daily_differences(row)}
         for row in row_by_member_id.values()
     ]
     return StaffReportResponse(
         start_date=date_range.start_date,
         end_date=date_range.end_date,
         totals=totals,
-        members=sorted(members, key=lambda member: member.member_name.casefold()),
+        members=sorted(members, key=lambda member: member["member_name"].casefold()),
     )
 
 
@@ -79,8 +79,10 @@ def _select_member_totals(shape: FilterShape) -> RowSelect:
         days.c.member_id,
         member_name.label("member_name"),
         *sum_shift_totals(days),
-        func.coalesce(func.sum(days.c.hours).filter(is_sunday), 0).label("sunday_hours"),
-        sum_or_zero(func.greatest(days.c.hours - STANDARD_DAILY_HOURS, 0)).label("overtime_hours"),
+        func.coalesce(func.sum(days.c.hours).filter(is_sunday), SQL_ZERO).label("sunday_hours"),
+        sum_or_zero(func.greatest(days.c.hours - STANDARD_DAILY_HOURS, SQL_ZERO)).label(
+            "overtime_hours"
+        ),
         *(
             func.array_agg(column)
             .aggregate_order_by(days.c.work_date)

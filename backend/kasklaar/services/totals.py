@@ -22,7 +22,7 @@ from kasklaar.models import Expense, Shift
 from kasklaar.services.filters import FilterShape
 from kasklaar.services.rows import RowSelect
 
-SQL_ZERO: ColumnElement[Decimal] = literal_column("0")
+SQL_ZERO: ColumnElement[Decimal] = literal_column("0.00")
 
 
 def sum_or_zero(expression: Any) -> ColumnElement[Decimal]:

@@ -84,20 +84,20 @@ async def test_read_takes_fixed_number_of_queries(
     assert (response.status_code, len(statements)) == (200, expected_count)
 
 
-async def test_clock_in_takes_eight_queries(employee, record_queries):
+async def test_clock_in_takes_seven_queries(employee, record_queries):
     with record_queries() as statements:
         await employee.clock_in()
 
-    assert len(statements) == 8
+    assert len(statements) == 7
 
 
-async def test_close_takes_eleven_queries(employee, record_queries):
+async def test_close_takes_eight_queries(employee, record_queries):
     body = await employee.build_close(await employee.clock_in(), "885.50")
 
     with record_queries() as statements:
         await employee.submit("/shifts/close", **body)
 
-    assert len(statements) == 11
+    assert len(statements) == 8
 
 
 @pytest.mark.parametrize(("paid_from_till", "expected_count"), [(False, 6), (True, 10)])

@@ -33,3 +33,18 @@ async def test_movements_at_the_instant_of_a_count_precede_it(owner, page_size):
     for _ in range(3):
         await owner.create_movement("cash_in", "100", occurred_at=get_time("12:00"))
     assert await list_running_amounts(owner, page_size) == ["100.00", "200.00", "300.00", "290.00"]
+
+
+@pytest.mark.parametrize("page_size", [1, 2])
+async def test_page_of_counts_from_several_days_skips_no_movement(owner, page_size):
+    for day in (10, 11, 12):
+        await owner.create_movement("cash_in", "5", occurred_at=get_time("22:00", day))
+        await owner.work_hours("22:30", "23:30", f"{day}0", day=day)
+    assert await list_running_amounts(owner, page_size) == [
+        "5.00",
+        "100.00",
+        "105.00",
+        "110.00",
+        "115.00",
+        "120.00",
+    ]

@@ -49,7 +49,7 @@ async def create_business(simulation: Simulation) -> None:
     await sign_in_member(simulation, OWNER)
     owner = simulation.get_caller(OWNER)
     async with simulation.open_session() as session:
-        simulation.shop_ids[first_shop] = (await shops.list_shops_by_name(session, owner))[0].id
+        simulation.shop_ids[first_shop] = (await shops.list_shops_by_name(session, owner))[0]["id"]
         for shop in other_shops:
             response = await shops.create_shop(session, owner, ShopCreate(name=shop.name))
             simulation.shop_ids[shop] = response.id
