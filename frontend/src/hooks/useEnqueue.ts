@@ -1,6 +1,6 @@
 import { useAccount } from '../contexts/AuthContext';
 import { parseDecimal } from '../domain/money';
-import type { CashMovementCreate, ShopResponse } from '../services/api';
+import type { CashMovementCreate } from '../services/api';
 import {
   createCashMovementOperation,
   createClockInOperation,
@@ -8,6 +8,7 @@ import {
   createExpenseOperation,
   type CloseInput,
   type ExpenseInput,
+  type ShopLabel,
 } from '../services/sync/createOperation';
 import { useSession } from './useMe';
 import { useOpenShift } from './useOpenShift';
@@ -15,7 +16,7 @@ import { useOpenShift } from './useOpenShift';
 /** Resolves once the operation is on the phone, and rejects with `StorageError` if it is not. */
 type Enqueue<Input> = (input: Input) => Promise<void>;
 
-function getShop(shops: ShopResponse[], shopId: string): ShopResponse {
+function getShop(shops: ShopLabel[], shopId: string): ShopLabel {
   const shop = shops.find(({ id }) => id === shopId);
   if (!shop) throw new Error(`The member has no shop with shopId=${shopId}`);
   return shop;
@@ -54,8 +55,12 @@ export function useEnqueueCashMovement(): Enqueue<CashMovementCreate> {
   const { shops, role } = useSession();
   const openShift = useOpenShift();
   const shiftClientId = role === 'employee' && openShift ? openShift.clientId : null;
+  // A member who loses a shop during a shift still records that shift's movements.
+  const tillShops = openShift
+    ? [...shops, { id: openShift.shopId, name: openShift.shopName }]
+    : shops;
   return async (request) =>
     queue.enqueueOperation(
-      createCashMovementOperation(request, getShop(shops, request.shop_id), shiftClientId),
+      createCashMovementOperation(request, getShop(tillShops, request.shop_id), shiftClientId),
     );
 }

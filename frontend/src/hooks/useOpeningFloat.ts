@@ -55,12 +55,14 @@ export function useOpeningFloatPrefetch(): void {
   const activeShopIds = me?.shops.filter((shop) => shop.active).map((shop) => shop.id) ?? [];
   const needsEveryShop =
     me?.member?.role === 'employee' || activeShopIds.length <= MAX_PREFETCHED_ADMIN_SHOPS;
-  const shopIds = activeShopIds.filter(
-    (shopId) => needsEveryShop || shopId === openShift?.shopId || shopId === me?.last_shop_id,
+  const shopIds = new Set(
+    activeShopIds.filter((shopId) => needsEveryShop || shopId === me?.last_shop_id),
   );
+  // The shop of an open shift can have been deactivated or unassigned since the clock-in.
+  if (openShift) shopIds.add(openShift.shopId);
 
   useQueries({
-    queries: shopIds.map((shopId) => ({
+    queries: [...shopIds].map((shopId) => ({
       ...getOpeningFloatOptions({ path: { shop_id: shopId } }),
       notifyOnChangeProps: [],
     })),

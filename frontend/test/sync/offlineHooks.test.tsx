@@ -15,6 +15,7 @@ import type { NewOperation } from '../../src/services/sync/operations';
 import {
   buildClosedShift,
   buildExpense,
+  buildMe,
   buildOpenShift,
   buildPage,
   FakeApiServer,
@@ -26,7 +27,7 @@ import {
 } from '../support';
 import { buildBankDeposit, buildClockIn, buildClose, buildQueuedExpense } from './fixtures';
 
-async function enqueue(phone: RenderedPhone, operation: NewOperation): Promise<void> {
+async function enqueueOperation(phone: RenderedPhone, operation: NewOperation): Promise<void> {
   const { queue } = phone.getAccount();
   await act(async () => {
     await queue.enqueueOperation(operation);
@@ -35,7 +36,10 @@ async function enqueue(phone: RenderedPhone, operation: NewOperation): Promise<v
 }
 
 async function enqueueClose(phone: RenderedPhone, shiftClientId: string): Promise<void> {
-  await enqueue(phone, buildClose(shiftClientId, await phone.adapters.photoStore.savePhoto()));
+  await enqueueOperation(
+    phone,
+    buildClose(shiftClientId, await phone.adapters.photoStore.savePhoto()),
+  );
 }
 
 /** Lets writes through and fails every read, as when the connection drops right after a sync. */
@@ -52,7 +56,7 @@ describe('useOpenShift', () => {
     const phone = await renderAppHook(useOpenShift);
     await act(() => phone.getAccount().persistence.saveCache());
     await phone.setOnline(false);
-    await enqueue(phone, buildClockIn());
+    await enqueueOperation(phone, buildClockIn());
     screen.unmount();
 
     const { result } = await renderAppHook(useOpenShift, { phone });
@@ -62,7 +66,7 @@ describe('useOpenShift', () => {
   it('never loses the shift between the queue and the cache', async () => {
     const phone = await renderAppHook(useOpenShift);
     await phone.setOnline(false);
-    await enqueue(phone, buildClockIn());
+    await enqueueOperation(phone, buildClockIn());
     const firstResultIndex = phone.getResults().length - 1;
     await phone.setOnline(true);
 
@@ -83,7 +87,7 @@ describe('useOpenShift', () => {
   it('loads the shift of another device when a clock-in conflicts', async () => {
     const phone = await renderAppHook(useOpenShift);
     phone.api.shifts = [buildOpenShift({ shop_name: 'Noord' })];
-    await enqueue(phone, buildClockIn());
+    await enqueueOperation(phone, buildClockIn());
     await waitFor(() => expect(phone.result.current?.shopName).toBe('Noord'));
   });
 });
@@ -110,24 +114,32 @@ describe('useOpeningFloat', () => {
   it('includes only the queued movements that follow the latest count', async () => {
     const phone = await renderFloat();
     await phone.setOnline(false);
-    await enqueue(phone, buildBankDeposit(null, getTimeHoursAgo(1)));
+    await enqueueOperation(phone, buildBankDeposit(null, getTimeHoursAgo(1)));
     await enqueueClose(phone, phone.api.shifts[0].client_id);
-    await enqueue(
+    await enqueueOperation(
       phone,
       buildQueuedExpense({ paid_from_till: true, paid_at: getTimeHoursAgo(-1) }),
     );
-    await enqueue(phone, buildQueuedExpense({ paid_from_till: false }));
+    await enqueueOperation(phone, buildQueuedExpense({ paid_from_till: false }));
     expect(phone.result.current.cents).toBe(221_000);
   });
 
   it('counts a movement once while it moves from the queue to the cache', async () => {
     const phone = await renderFloat();
     failReads(phone.api);
-    await enqueue(phone, buildBankDeposit());
+    await enqueueOperation(phone, buildBankDeposit());
     expect(new Set(phone.getResults().map(({ cents }) => cents))).toEqual(
       new Set([0, 50_000, -150_000]),
     );
     expect(phone.result.current.cents).toBe(-150_000);
+  });
+
+  it('is prefetched for the open shift at a shop that the member has lost', async () => {
+    const api = createApiWithOpenShift();
+    await renderAppHook(useOpenShift, { api, me: buildMe('employee', { shops: [] }) });
+    await waitFor(() =>
+      expect(api.getRequests('getOpeningFloat')).toMatchObject([{ path: { shop_id: SHOP_ID } }]),
+    );
   });
 
   it('is unknown when it was never loaded', async () => {
@@ -151,7 +163,7 @@ describe('cached lists', () => {
     const phone = await renderAppHook(() => useExpenses(SHOP_ID));
     await waitFor(() => expect(phone.result.current.total).toBe('0.00'));
     failReads(phone.api);
-    await enqueue(phone, buildQueuedExpense());
+    await enqueueOperation(phone, buildQueuedExpense());
     expect(phone.result.current).toMatchObject({ items: [{}], queuedCount: 0, total: '300.00' });
   });
 
@@ -159,7 +171,7 @@ describe('cached lists', () => {
     const phone = await renderAppHook(() => useExpenses('shop-noord'));
     await waitFor(() => expect(phone.result.current.total).toBe('0.00'));
     failReads(phone.api);
-    await enqueue(phone, buildQueuedExpense());
+    await enqueueOperation(phone, buildQueuedExpense());
     expect(phone.result.current.items).toEqual([]);
   });
 
@@ -173,8 +185,8 @@ describe('cached lists', () => {
     await waitFor(() => expect(phone.result.current).toHaveLength(1));
 
     failReads(api);
-    await enqueue(phone, buildBankDeposit(null, getTimeHoursAgo(1)));
-    await enqueue(phone, buildBankDeposit(null, getTimeHoursAgo(2)));
+    await enqueueOperation(phone, buildBankDeposit(null, getTimeHoursAgo(1)));
+    await enqueueOperation(phone, buildBankDeposit(null, getTimeHoursAgo(2)));
     await waitFor(() =>
       expect(phone.result.current.map((entry) => entry.running_amount_srd)).toEqual([
         '-1490.00',
@@ -200,7 +212,7 @@ describe('connectivity', () => {
   it('reports an unreachable server while the phone has a network', async () => {
     const phone = await renderAppHook(useConnectivity);
     phone.api.setReachable(false);
-    await enqueue(phone, buildQueuedExpense());
+    await enqueueOperation(phone, buildQueuedExpense());
     expect(phone.result.current).toBe('unreachable');
   });
 
@@ -216,7 +228,7 @@ describe('the reminder', () => {
   it('is set for 12 hours after an offline clock-in', async () => {
     const phone = await renderAppHook(useOpenShift);
     await phone.setOnline(false);
-    await enqueue(phone, buildClockIn());
+    await enqueueOperation(phone, buildClockIn());
     const expectedDate = new Date(Date.parse(phone.result.current!.clockInAt) + 12 * HOUR_MS);
     expect(phone.adapters.reminderScheduler.reminder?.date).toEqual(expectedDate);
   });
@@ -240,7 +252,7 @@ describe('the reminder', () => {
   it('does not block a clock-in when scheduling fails', async () => {
     const phone = await renderAppHook(useOpenShift);
     jest.spyOn(phone.adapters.reminderScheduler, 'scheduleReminder').mockRejectedValue(new Error());
-    await enqueue(phone, buildClockIn());
+    await enqueueOperation(phone, buildClockIn());
     expect(phone.api.shifts).toHaveLength(1);
   });
 });

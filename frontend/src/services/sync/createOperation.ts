@@ -7,7 +7,7 @@ import type { CashMovementCreate, CloseShiftRequest, ExpenseCreate, ShopResponse
 import type { OpenShift } from './openShift';
 import type { NewOperation, QueuedPhoto } from './operations';
 
-type Shop = Pick<ShopResponse, 'id' | 'name'>;
+export type ShopLabel = Pick<ShopResponse, 'id' | 'name'>;
 
 export type CloseInput = {
   openShift: Pick<OpenShift, 'clientId' | 'shopId' | 'shopName' | 'clockInAt'>;
@@ -30,7 +30,7 @@ export function createQueuedPhoto(fileName: string): QueuedPhoto {
   return { fileName, clientId: randomUUID(), photoId: null };
 }
 
-export function createClockInOperation(shop: Shop): NewOperation {
+export function createClockInOperation(shop: ShopLabel): NewOperation {
   const clientId = randomUUID();
   return {
     kind: 'clock_in',
@@ -74,7 +74,7 @@ export function createCloseOperation(
 /** Without `paid_at`, an expense paid from the till gets the time of the tap. */
 export function createExpenseOperation(
   { request, photoFileName }: ExpenseInput,
-  shop: Shop,
+  shop: ShopLabel,
 ): NewOperation {
   const needsTime = request.paid_from_till && !request.paid_at;
   return {
@@ -92,7 +92,7 @@ export function createExpenseOperation(
 /** Without `occurred_at`, the movement gets the time of the tap. */
 export function createCashMovementOperation(
   request: CashMovementCreate,
-  shop: Shop,
+  shop: ShopLabel,
   shiftClientId: string | null,
 ): NewOperation {
   return {

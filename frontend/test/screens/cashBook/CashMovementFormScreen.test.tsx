@@ -42,6 +42,15 @@ describe('CashMovementFormScreen', () => {
     });
   });
 
+  it('records a deposit at the shop of the open shift after the employee lost it', async () => {
+    const api = Object.assign(new FakeApiServer(), { shifts: [buildOpenShift()] });
+    const me = buildMe('employee', { shops: [] });
+    await renderScreen(CashMovementFormScreen, { api, me, params: { shopId: SHOP_ID } });
+    await selectOption(/Bank deposit/);
+    await fillField('Amount', '100');
+    expect(await saveMovement(api)).toMatchObject({ shop_id: SHOP_ID });
+  });
+
   it('requires a type', async () => {
     const { hasGoneBack } = await renderForm('owner');
     await fillField('Amount', '100');
