@@ -18,19 +18,19 @@ import {
 import { renderApp } from '../support/renderApp';
 import { buildClockIn, buildClose, buildQueuedExpense } from './fixtures';
 
-async function enqueue(phone: RenderedPhone, operation: NewOperation): Promise<void> {
+async function enqueueOperation(phone: RenderedPhone, operation: NewOperation): Promise<void> {
   await act(() => phone.getAccount().queue.enqueueOperation(operation));
 }
 
 async function enqueueRefusedExpense(phone: RenderedPhone): Promise<void> {
   phone.api.failNext('createExpense', new FakeApiError(422, 'shop_inactive'));
-  await enqueue(phone, buildQueuedExpense());
+  await enqueueOperation(phone, buildQueuedExpense());
 }
 
 describe('SyncQueueScreen', () => {
   it('shows the reason and the attempts of a refused operation', async () => {
     await enqueueRefusedExpense(await renderScreen(SyncQueueScreen));
-    expect(await screen.findByText('This shop is no longer active.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^This shop is no longer active/)).toBeOnTheScreen();
     expect(screen.getByText('Tried once.')).toBeOnTheScreen();
   });
 
@@ -54,7 +54,10 @@ describe('SyncQueueScreen', () => {
   it('shares every figure of a count as text', async () => {
     const phone = await renderScreen(SyncQueueScreen);
     await phone.setOnline(false);
-    await enqueue(phone, buildClose('shift-1', await phone.adapters.photoStore.savePhoto()));
+    await enqueueOperation(
+      phone,
+      buildClose('shift-1', await phone.adapters.photoStore.savePhoto()),
+    );
     await pressButton('Share as text');
 
     expect(phone.adapters.shareSheet.shareText.mock.calls[0][0].split('\n')).toEqual(
@@ -73,7 +76,7 @@ describe('SyncQueueScreen', () => {
     const phone = await renderScreen(SyncQueueScreen);
     const close = buildClose('shift-1', await phone.adapters.photoStore.savePhoto());
     await phone.setOnline(false);
-    await enqueue(phone, close);
+    await enqueueOperation(phone, close);
     const activity = { operationId: close.request.client_id, uploadFraction: 0.4 };
     act(() => phone.getAccount().queue.activity.setValue(activity));
     expect(screen.getByText('Sending photo, 40%')).toBeOnTheScreen();
@@ -95,7 +98,7 @@ describe('SyncBanner', () => {
     await phone.setOnline(false);
     expect(screen.getByText('No internet. Your work is saved on this phone.')).toBeOnTheScreen();
 
-    await enqueue(phone, buildClockIn());
+    await enqueueOperation(phone, buildClockIn());
     expect(screen.getByText('No internet. 1 item is saved on this phone.')).toBeOnTheScreen();
   });
 
@@ -111,14 +114,14 @@ describe('sync toasts', () => {
   it('tells the user about a conflicting clock-in', async () => {
     const phone = await renderAppHook(useSyncToasts);
     phone.api.shifts = [buildOpenShift()];
-    await enqueue(phone, buildClockIn());
+    await enqueueOperation(phone, buildClockIn());
     expect(await screen.findByText('You already have an open shift')).toBeOnTheScreen();
   });
 
   it('announces that offline work has arrived', async () => {
     const phone = await renderAppHook(useSyncToasts);
     await phone.setOnline(false);
-    await enqueue(phone, buildQueuedExpense());
+    await enqueueOperation(phone, buildQueuedExpense());
     await phone.setOnline(true);
     expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
   });

@@ -27,7 +27,7 @@ export const errors: Record<FailureCode | SignOutReason, string> = {
   not_a_jpeg: 'The photo could not be read. Take it again.',
   validation_error: 'The server did not accept what was entered. Check it and try again.',
   shop_not_assigned: 'You are not assigned to this shop. Ask the owner or a manager.',
-  shop_inactive: 'This shop is no longer active.',
+  shop_inactive: 'This shop is no longer active. An owner or manager can activate it again.',
   shift_too_long: 'This shift is longer than 24 hours. An owner or manager must force-close it.',
   shift_still_open: 'This shift is still open. It must be closed first.',
   shift_not_counted: 'This shift was closed without a count, so only its hours can be corrected.',

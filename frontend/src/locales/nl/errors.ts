@@ -28,7 +28,8 @@ export const errors: typeof english = {
   validation_error:
     'De server heeft de invoer niet aangenomen. Controleer die en probeer het opnieuw.',
   shop_not_assigned: 'U bent niet aan deze winkel gekoppeld. Vraag het de eigenaar of een manager.',
-  shop_inactive: 'Deze winkel is niet meer actief.',
+  shop_inactive:
+    'Deze winkel is niet meer actief. De eigenaar of een manager kan hem weer activeren.',
   shift_too_long:
     'Deze shift duurt langer dan 24 uur. De eigenaar of een manager moet hem afsluiten.',
   shift_still_open: 'Deze shift is nog open en moet eerst worden afgesloten.',
