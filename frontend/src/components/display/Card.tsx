@@ -12,7 +12,6 @@ interface CardProps extends PropsWithChildren {
   centered?: boolean;
   gap?: number;
   onPress?(): void;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -23,7 +22,6 @@ export function Card({
   centered,
   gap = spacing.gap,
   onPress,
-  accessibilityLabel,
   style,
   testID,
   children,
@@ -38,7 +36,7 @@ export function Card({
     style,
   ];
   return onPress ? (
-    <Touchable onPress={onPress} aria-label={accessibilityLabel} style={cardStyle} testID={testID}>
+    <Touchable onPress={onPress} style={cardStyle} testID={testID}>
       {children}
     </Touchable>
   ) : (

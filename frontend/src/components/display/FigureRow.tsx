@@ -9,7 +9,6 @@ interface FigureRowProps {
   value: string;
   bold?: boolean;
   valueColor?: ColorRole;
-  strikethrough?: boolean;
   /** A right-aligned caption below the value. */
   detail?: string;
   /** A `LinkButton` before the value. */
@@ -22,7 +21,6 @@ export function FigureRow({
   value,
   bold,
   valueColor,
-  strikethrough,
   detail,
   action,
   testID,
@@ -42,7 +40,6 @@ export function FigureRow({
         <Text
           bold={bold}
           color={valueColor}
-          strikethrough={strikethrough}
           align="right"
           style={isLargeFont ? styles.wrappingValue : styles.value}
         >

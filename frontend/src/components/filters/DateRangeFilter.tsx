@@ -16,22 +16,20 @@ interface DateRangeFilterProps {
   onChange(range: DateRange): void;
   /** Adds the option "All dates". */
   onClear?(): void;
-  presets?: readonly DateRangePreset[];
 }
 
-export function DateRangeFilter({
-  value,
-  onChange,
-  onClear,
-  presets = DATE_RANGE_PRESETS,
-}: DateRangeFilterProps): ReactNode {
+export function DateRangeFilter({ value, onChange, onClear }: DateRangeFilterProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
   const [openSheet, setOpenSheet] = useState<'choices' | 'custom' | null>(null);
 
-  const choices: RangeChoice[] = [...presets, ...(onClear ? ['all' as const] : []), 'custom'];
+  const choices: RangeChoice[] = [
+    ...DATE_RANGE_PRESETS,
+    ...(onClear ? ['all' as const] : []),
+    'custom',
+  ];
   const selectedChoice = value
-    ? (presets.find((preset) => isSameRange(getPresetRange(preset), value)) ?? 'custom')
+    ? (DATE_RANGE_PRESETS.find((preset) => isSameRange(getPresetRange(preset), value)) ?? 'custom')
     : 'all';
   const chipLabel =
     value && selectedChoice === 'custom'

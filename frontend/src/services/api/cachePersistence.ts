@@ -15,7 +15,7 @@ import { getQueryKeyParams, type OperationId } from './queryKeys';
 const CACHE_FORMAT_VERSION = '1';
 
 /** Android gives AsyncStorage 6 MB in all, and the queue must always fit. */
-export const MAX_CACHE_BYTES = 900_000;
+const MAX_CACHE_BYTES = 900_000;
 
 /** Clocking in and closing offline need these, so they are the last to be evicted. */
 const ESSENTIAL_OPERATION_IDS: OperationId[] = ['getMe', 'getOpeningFloat'];
