@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,9 +15,8 @@ import { RowGroup } from '../lists/RowGroup';
 
 const PULSE_DURATION_MS = 900;
 
-/** A pulsing placeholder. Reanimated skips the animation when the phone asks for reduced motion. */
-function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactNode {
-  const backgroundColor = useAppTheme().colors.surfaceVariant;
+/** Reanimated skips the animation when the phone asks for reduced motion. */
+function PulsingView({ style, children }: PropsWithChildren<{ style: ViewStyle }>): ReactNode {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -25,37 +24,40 @@ function SkeletonBlock({ width, height }: { width: DimensionValue; height: numbe
     opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
-  return (
-    <Animated.View
-      style={[{ width, height, borderRadius: height / 2, backgroundColor }, pulseStyle]}
-    />
-  );
+  return <Animated.View style={[style, pulseStyle]}>{children}</Animated.View>;
+}
+
+function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactNode {
+  const backgroundColor = useAppTheme().colors.surfaceVariant;
+  return <View style={{ width, height, borderRadius: height / 2, backgroundColor }} />;
 }
 
 function SkeletonRow(): ReactNode {
   return (
-    <View style={styles.row}>
+    <PulsingView style={styles.row}>
       <SkeletonBlock width={40} height={40} />
       <Column fill gap={spacing.sm}>
         <SkeletonBlock width="55%" height={13} />
         <SkeletonBlock width="80%" height={10} />
       </Column>
       <SkeletonBlock width={64} height={22} />
-    </View>
+    </PulsingView>
   );
 }
 
 function SkeletonCard(): ReactNode {
   return (
     <Card>
-      <SkeletonBlock width="35%" height={12} />
-      <SkeletonBlock width="60%" height={26} />
-      {[0, 1].map((index) => (
-        <Row key={index}>
-          <SkeletonBlock width="45%" height={12} />
-          <SkeletonBlock width="20%" height={12} />
-        </Row>
-      ))}
+      <PulsingView style={styles.stack}>
+        <SkeletonBlock width="35%" height={12} />
+        <SkeletonBlock width="60%" height={26} />
+        {[0, 1].map((index) => (
+          <Row key={index}>
+            <SkeletonBlock width="45%" height={12} />
+            <SkeletonBlock width="20%" height={12} />
+          </Row>
+        ))}
+      </PulsingView>
     </Card>
   );
 }
