@@ -67,6 +67,12 @@ beforeEach(async () => {
 afterEach(() => auth.signOut());
 
 describe('sign-out', () => {
+  it('empties the cache in memory', async () => {
+    const { queryClient } = getAccount();
+    await auth.signOut();
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+
   it('shows and sends nothing of the previous account', async () => {
     await enqueueOfflineClose();
     await getAccount().drafts.saveDraft(DRAFT, { balance: '2000' });

@@ -6,6 +6,9 @@ import { createOperationKey, type OperationId } from './queryKeys';
 
 const STALE_TIME_MS = 60_000;
 
+/** An unmounted query stays available offline for this long while the process lives. */
+const GC_TIME_MS = 7 * 24 * 60 * 60_000;
+
 /** Many screens read these, and live events and every reconnect invalidate them. */
 const LOOKUP_OPERATION_IDS: OperationId[] = [
   'getMe',
@@ -31,8 +34,7 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: canRefetchAutomatically,
         refetchOnWindowFocus: canRefetchAutomatically,
         staleTime: STALE_TIME_MS,
-        // Unmounted queries stay available offline. The persisted cache has its own size cap.
-        gcTime: Infinity,
+        gcTime: GC_TIME_MS,
         retry: (failureCount, error) => failureCount < 1 && classifyError(error).kind === 'server',
       },
       mutations: { networkMode: 'always', gcTime: 0 },
@@ -41,6 +43,7 @@ export function createQueryClient(): QueryClient {
   for (const operationId of LOOKUP_OPERATION_IDS) {
     queryClient.setQueryDefaults(createOperationKey(operationId), {
       staleTime: LOOKUP_STALE_TIME_MS,
+      gcTime: Infinity,
       refetchOnMount: ({ state }) => state.isInvalidated,
     });
   }

@@ -64,6 +64,8 @@ export class AuthService {
         Image.clearDiskCache(),
         Image.clearMemoryCache(),
       ]);
+      // The garbage collection timers of its queries would keep the cache in memory.
+      account.queryClient.clear();
     });
   }
 
