@@ -4,7 +4,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -13,7 +13,8 @@ import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { getServerTimeMs } from './serverClock';
 
 /** Suriname time. A fixed offset, because Hermes lacks parts of the `Intl` time zone API. */
-export const TIME_ZONE = '-03:00';
+const TIME_ZONE = '-03:00';
+const TIME_ZONE_OFFSET_MS = getTimezoneOffset(TIME_ZONE);
 
 /** A calendar day in Suriname, as `yyyy-MM-dd`. */
 export type IsoDate = string;
@@ -53,11 +54,11 @@ const ADD_FUNCTIONS = { day: addDays, week: addWeeks, month: addMonths };
 
 /** Uses UTC fields only, so a daylight saving gap in the phone's time zone has no effect. */
 function formatWallClock(instant: Instant): string {
-  return new Date(new Date(instant).getTime() + getTimezoneOffset(TIME_ZONE)).toISOString();
+  return new Date(new Date(instant).getTime() + TIME_ZONE_OFFSET_MS).toISOString();
 }
 
 function formatCalendarDay(localDate: Date): IsoDate {
-  return format(localDate, 'yyyy-MM-dd');
+  return formatISO(localDate, { representation: 'date' });
 }
 
 export function getIsoDate(instant: Instant): IsoDate {

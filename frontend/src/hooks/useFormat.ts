@@ -47,16 +47,9 @@ function createFormatter(language: Language, t: TFunction): Formatter {
     return formatDate(date, isCurrentYear ? style : styleWithYear, language);
   }
 
-  // A list titles thousands of loaded rows with a few hundred dates.
-  const relativeDateTexts = new Map<string, string>();
-
   function formatRelativeDate(value: IsoDate | Instant, style: 'short' | 'long' = 'long'): string {
     const date = resolveIsoDate(value);
-    const key = [date, style, getToday()].join();
-    const text =
-      relativeDateTexts.get(key) ?? getRelativeDayName(date) ?? formatUnambiguousDate(date, style);
-    relativeDateTexts.set(key, text);
-    return text;
+    return getRelativeDayName(date) ?? formatUnambiguousDate(date, style);
   }
 
   return {

@@ -15,11 +15,10 @@ const MAX_PAGE_SIZE = 200;
 /** On Hermes, `localeCompare` creates a native collator for each comparison. */
 const nameCollator = new Intl.Collator();
 
-/** Every member that an owner or manager can see, by name. */
-export function useMembers(): {
-  query: PagedQuery<MemberPage>['query'];
-  members: MemberResponse[];
-} {
+type Members = { query: PagedQuery<MemberPage>['query']; members: MemberResponse[] };
+
+/** Every member that an owner or manager can see. */
+export function useMembers(): Members {
   const { query, items } = usePagedQuery(
     listMembersInfiniteOptions({ query: { limit: MAX_PAGE_SIZE } }),
   );
@@ -27,15 +26,19 @@ export function useMembers(): {
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return { query, members: items };
+}
 
-  const members = useMemo(
+export function useSortedMembers(): Members {
+  const { query, members } = useMembers();
+  const sortedMembers = useMemo(
     () =>
-      [...items].sort((first, second) =>
+      [...members].sort((first, second) =>
         nameCollator.compare(first.display_name, second.display_name),
       ),
-    [items],
+    [members],
   );
-  return { query, members };
+  return { query, members: sortedMembers };
 }
 
 export function useInviteMember(): ApiMutation<typeof inviteMemberMutation> {

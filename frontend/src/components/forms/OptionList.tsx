@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDeferredItems } from '../../hooks/useDeferredItems';
 import { radii, spacing, useAppTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../display/Icon';
@@ -22,6 +23,9 @@ export interface SingleChoiceProps<TValue> {
   onChange(value: TValue): void;
 }
 
+/** Fills a sheet on a tall phone. */
+const INITIAL_OPTION_COUNT = 15;
+
 /** Radio buttons as full-width cards. */
 export function OptionList<TValue extends string | null>({
   label,
@@ -30,9 +34,10 @@ export function OptionList<TValue extends string | null>({
   onChange,
 }: SingleChoiceProps<TValue>): ReactNode {
   const { colors } = useAppTheme();
+  const mountedOptions = useDeferredItems(options, INITIAL_OPTION_COUNT);
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>
-      {options.map((option) => {
+      {mountedOptions.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimaryContainer' : 'onSurface';
         return (

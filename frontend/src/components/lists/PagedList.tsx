@@ -30,8 +30,12 @@ interface PagedListProps<TItem> {
   items: readonly TItem[];
   getKey(item: TItem): string;
   renderItem(item: TItem): ReactNode;
-  /** Consecutive items with the same title form one card under a section header. */
-  getSectionTitle?(item: TItem): string;
+  /**
+   * Consecutive items with the same key form one card under a section header. It is called for
+   * every loaded item, so a long list needs one that is cheaper than the default, the title.
+   */
+  getSectionKey?(item: TItem): string;
+  getSectionTitle?(firstItem: TItem): string;
   getSectionDetail?(firstItem: TItem): string | undefined;
   /** Gives each item its own card. */
   separateCards?: boolean;
@@ -70,6 +74,7 @@ export function PagedList<TItem>({
   getKey,
   renderItem,
   getSectionTitle,
+  getSectionKey = getSectionTitle,
   getSectionDetail,
   separateCards = false,
   header,
@@ -87,7 +92,10 @@ export function PagedList<TItem>({
     if (entry.type === 'section') {
       return (
         <View style={styles.spaced}>
-          <SectionHeader title={entry.title} detail={getSectionDetail?.(entry.firstItem)} />
+          <SectionHeader
+            title={getSectionTitle?.(entry.firstItem) ?? ''}
+            detail={getSectionDetail?.(entry.firstItem)}
+          />
         </View>
       );
     }
@@ -112,7 +120,7 @@ export function PagedList<TItem>({
     !query.isFetchNextPageError;
   return (
     <FlashList
-      data={createListEntries(items, getKey, getSectionTitle)}
+      data={createListEntries(items, getKey, getSectionKey)}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, QueryFallback, Screen } from '../../components';
@@ -17,6 +17,10 @@ import { HistoryRow } from './history/HistoryRow';
 import { HoursSheet } from './history/HoursSheet';
 import { MonthCard } from './history/MonthCard';
 
+function getWeekRange({ clockInAt }: HistoryEntry): DateRange {
+  return getPeriodRange('week', getIsoDate(clockInAt));
+}
+
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,10 +32,10 @@ export function HistoryScreen(): ReactNode {
   const correctionRequests = useOwnCorrectionRequests();
   const today = useToday();
   const [isHoursSheetOpen, setIsHoursSheetOpen] = useState(false);
-  const entries = mergeHistoryEntries(items, operations);
+  const entries = useMemo(() => mergeHistoryEntries(items, operations), [items, operations]);
 
-  function getWeekTitle({ clockInAt }: HistoryEntry): string {
-    const range = getPeriodRange('week', getIsoDate(clockInAt));
+  function getWeekTitle(entry: HistoryEntry): string {
+    const range = getWeekRange(entry);
     const preset = (['thisWeek', 'lastWeek'] as const).find((name) =>
       isSameRange(range, getPresetRange(name, today)),
     );
@@ -71,6 +75,7 @@ export function HistoryScreen(): ReactNode {
         items={entries}
         dropLaterPages={dropLaterPages}
         getKey={(entry) => entry.clientId}
+        getSectionKey={(entry) => getWeekRange(entry).startDate}
         getSectionTitle={getWeekTitle}
         getSectionDetail={getWeekHours}
         onRefresh={() => Promise.all([query.refetch(), hours.query.refetch()])}

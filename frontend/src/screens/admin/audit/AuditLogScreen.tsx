@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FilterBar, FilterChip, Notice, PagedList, Screen } from '../../../components';
+import { getIsoDate } from '../../../domain/periods';
 import { useAuditEntries } from '../../../hooks/useAuditEntries';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useMe';
-import { useMembers } from '../../../hooks/useMembers';
+import { useSortedMembers } from '../../../hooks/useMembers';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { AuditEntryResponse, Entity } from '../../../services/api';
 import { AuditEntryRow } from './AuditEntryRow';
@@ -23,7 +24,7 @@ export function AuditLogScreen({ navigation, route }: RootScreenProps<'AuditLog'
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const { role, shops } = useSession();
-  const { members } = useMembers();
+  const { members } = useSortedMembers();
   const [memberId, setMemberId] = useState<string | null>(null);
   const [entity, setEntity] = useState<Entity | null>(null);
   const entityId = route.params?.entityId;
@@ -97,6 +98,7 @@ export function AuditLogScreen({ navigation, route }: RootScreenProps<'AuditLog'
         items={items}
         dropLaterPages={dropLaterPages}
         getKey={(entry) => entry.id}
+        getSectionKey={(entry) => getIsoDate(entry.at)}
         getSectionTitle={(entry) => formatRelativeDate(entry.at)}
         renderItem={(entry) => <AuditEntryRow entry={entry} onPress={createOpenHandler(entry)} />}
         header={header}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, EmptyState, PagedList, Screen, Text } from '../../../components';
+import { getIsoDate } from '../../../domain/periods';
 import { useCashBook } from '../../../hooks/useCashBook';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useMe';
@@ -97,6 +98,7 @@ export function CashBookScreen({ navigation, route }: RootScreenProps<'CashBook'
         items={items}
         dropLaterPages={dropLaterPages}
         getKey={(item) => item.id}
+        getSectionKey={(item) => getIsoDate(item.occurred_at)}
         getSectionTitle={(item) => formatRelativeDate(item.occurred_at)}
         renderItem={renderItem}
         header={isEmpty ? undefined : header}

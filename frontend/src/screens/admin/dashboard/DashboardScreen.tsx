@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, QueryState, Screen, SectionHeader, Skeleton } from '../../../components';
-import { parseDecimal } from '../../../domain/money';
 import { useDashboard } from '../../../hooks/useDashboard';
 import { useSession } from '../../../hooks/useMe';
 import { useOpenShift } from '../../../hooks/useOpenShift';
@@ -13,7 +12,7 @@ import { LiveIndicator } from './LiveIndicator';
 import { MyShiftCard } from './MyShiftCard';
 import { ReviewSummaryCard } from './ReviewSummaryCard';
 import { SetupCard, useSetupStep } from './SetupCard';
-import { ShopCard } from './ShopCard';
+import { ShopCardList } from './ShopCardList';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
@@ -41,28 +40,18 @@ export function DashboardScreen(): ReactNode {
         offlineTitle={t('dashboard.offlineTitle')}
         inCard
       >
-        {({ date, shops }) => (
+        {(dashboard) => (
           <>
             {isOutdated && query.isError && (
               <Notice tone="warning" icon="history" message={t('dashboard.outdated')} />
             )}
-            {shops.length > 0 && (
+            {dashboard.shops.length > 0 && (
               <SectionHeader
                 title={t('dashboard.shops')}
                 action={<LiveIndicator updatedAt={query.dataUpdatedAt} />}
               />
             )}
-            {shops.map((shop) => (
-              <ShopCard
-                key={shop.shop_id}
-                shop={shop}
-                context={{
-                  date,
-                  toleranceCents: parseDecimal(business.tolerance_srd),
-                  hasReviewItems: reviewQueue.items.some((item) => item.shop_id === shop.shop_id),
-                }}
-              />
-            ))}
+            <ShopCardList dashboard={dashboard} reviewItems={reviewQueue.items} />
           </>
         )}
       </QueryState>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, StatGrid, Text, Touchable, type Stat } from '../../../components';
 import { parseDecimal } from '../../../domain/money';
-import { getIsoDate, getToday } from '../../../domain/periods';
+import { getIsoDate, type IsoDate } from '../../../domain/periods';
 import { isWithinTolerance } from '../../../domain/shiftTotals';
 import { getShopStatus, type ShopContext } from '../../../domain/shopStatus';
 import { useFormat } from '../../../hooks/useFormat';
@@ -13,12 +13,17 @@ import type { DashboardShop } from '../../../services/api';
 import { radii, spacing, useIsLargeFont } from '../../../theme';
 import { ShopStatusControl } from './ShopStatusControl';
 
-interface ShopCardProps {
+interface ShopCardProps extends ShopContext {
   shop: DashboardShop;
-  context: ShopContext;
+  /** Later than `date` while the loaded totals belong to an earlier day. */
+  today: IsoDate;
 }
 
-export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
+export const ShopCard = memo(function ShopCard({
+  shop,
+  today,
+  ...context
+}: ShopCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatDateTime, formatTime } = useFormat();
@@ -33,7 +38,7 @@ export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
     const { last_counted_at: countedAt, last_counted_cash_srd: countedCash } = shop;
     if (countedAt === null || countedCash === null) return t('dashboard.shop.notCounted');
     const amount = formatAmount(countedCash);
-    return getIsoDate(countedAt) === getToday()
+    return getIsoDate(countedAt) === today
       ? t('dashboard.shop.lastCount', { amount, time: formatTime(countedAt) })
       : t('dashboard.shop.earlierCount', { amount, time: formatDateTime(countedAt) });
   }
@@ -83,7 +88,7 @@ export function ShopCard({ shop, context }: ShopCardProps): ReactNode {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: radii.card },

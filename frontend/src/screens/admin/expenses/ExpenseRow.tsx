@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, IconCircle, SyncBadge } from '../../../components';
@@ -10,11 +11,14 @@ import type { ExpenseListItem } from './useExpenseList';
 interface ExpenseRowProps {
   expense: ExpenseListItem;
   shopName: string | undefined;
-  onPress(): void;
 }
 
-export function ExpenseRow({ expense, shopName, onPress }: ExpenseRowProps): ReactNode {
+export const ExpenseRow = memo(function ExpenseRow({
+  expense,
+  shopName,
+}: ExpenseRowProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatAmount } = useFormat();
   const category = t(`common.expenseCategories.${expense.category}`);
   const isVoided = 'voided' in expense && expense.voided;
@@ -23,6 +27,12 @@ export function ExpenseRow({ expense, shopName, onPress }: ExpenseRowProps): Rea
     shopName && truncateName(shopName),
     expense.paid_from_till && t('expenses.fromTill'),
   ];
+
+  function openExpense(): void {
+    if ('syncStatus' in expense) navigation.navigate('SyncQueue');
+    else navigation.navigate('ExpenseDetail', { expenseId: expense.id });
+  }
+
   return (
     <AmountRow
       leading={
@@ -37,7 +47,7 @@ export function ExpenseRow({ expense, shopName, onPress }: ExpenseRowProps): Rea
       amount={formatAmount(expense.amount_srd)}
       amountDetail={'syncStatus' in expense && <SyncBadge status={expense.syncStatus} />}
       voided={isVoided}
-      onPress={onPress}
+      onPress={openExpense}
     />
   );
-}
+});

@@ -19,7 +19,7 @@ import { useToday } from '../../../hooks/useToday';
 import type { AdminTabParamList } from '../../../navigation/types';
 import { ShopFilter } from '../ShopFilter';
 import { ExpenseRow } from './ExpenseRow';
-import { useExpenseList, type ExpenseListItem } from './useExpenseList';
+import { useExpenseList } from './useExpenseList';
 
 /** The filters live in the route params, so that a link from another screen can set them. */
 export function ExpensesScreen(): ReactNode {
@@ -35,11 +35,6 @@ export function ExpensesScreen(): ReactNode {
 
   function changeFilters(filters: NonNullable<typeof params>): void {
     navigation.dispatch(CommonActions.setParams(filters));
-  }
-
-  function openExpense(expense: ExpenseListItem): void {
-    if ('syncStatus' in expense) navigation.navigate('SyncQueue');
-    else navigation.navigate('ExpenseDetail', { expenseId: expense.id });
   }
 
   const header = (
@@ -93,12 +88,12 @@ export function ExpensesScreen(): ReactNode {
         items={items}
         dropLaterPages={dropLaterPages}
         getKey={(expense) => expense.client_id}
+        getSectionKey={(expense) => expense.date}
         getSectionTitle={(expense) => formatRelativeDate(expense.date)}
         renderItem={(expense) => (
           <ExpenseRow
             expense={expense}
             shopName={shops.find(({ id }) => id === expense.shop_id)?.name}
-            onPress={() => openExpense(expense)}
           />
         )}
         header={header}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, Screen } from '../../../components';
+import { getIsoDate } from '../../../domain/periods';
 import { canSupervise } from '../../../domain/shiftPermissions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useMe';
@@ -33,6 +34,7 @@ export function ReviewQueueScreen({
         items={items}
         dropLaterPages={dropLaterPages}
         getKey={(item) => item.entity_id}
+        getSectionKey={(item) => getIsoDate(item.occurred_at)}
         getSectionTitle={(item) => formatRelativeDate(item.occurred_at)}
         offlineTitle={t('review.offlineTitle')}
         renderItem={(item) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateRangeFilter, FilterBar, FilterChip } from '../../../components';
 import type { ShiftStatusFilter } from '../../../domain/shiftStatus';
-import { useMembers } from '../../../hooks/useMembers';
+import { useSortedMembers } from '../../../hooks/useMembers';
 import type { AdminTabParamList } from '../../../navigation/types';
 import { ShopFilter } from '../ShopFilter';
 
@@ -18,7 +18,7 @@ interface ShiftFilterBarProps {
 
 export function ShiftFilterBar({ filters, onChange }: ShiftFilterBarProps): ReactNode {
   const { t } = useTranslation();
-  const { members } = useMembers();
+  const { members } = useSortedMembers();
   return (
     <FilterBar>
       <DateRangeFilter

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow, ShiftStatusBadge } from '../../../components';
@@ -7,8 +8,9 @@ import { truncateName } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ShiftResponse } from '../../../services/api';
 
-export function ShiftRow({ shift, onPress }: { shift: ShiftResponse; onPress(): void }): ReactNode {
+export const ShiftRow = memo(function ShiftRow({ shift }: { shift: ShiftResponse }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatAmount, formatHours, formatTime } = useFormat();
   const { adjusted_hours: hours, adjusted_difference_srd: difference } = shift;
   const duration = hours
@@ -23,7 +25,7 @@ export function ShiftRow({ shift, onPress }: { shift: ShiftResponse; onPress(): 
       valueLabel={t('common.figures.difference')}
       valueColor={getDifferenceColor(shift)}
       badge={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
-      onPress={onPress}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     />
   );
-}
+});

@@ -74,7 +74,8 @@ export function ShiftsScreen(): ReactNode {
         items={entries}
         dropLaterPages={dropLaterPages}
         getKey={(entry) => entry.clientId}
-        getSectionTitle={(entry) => formatRelativeDate(getIsoDate(entry.clockInAt))}
+        getSectionKey={(entry) => getIsoDate(entry.clockInAt)}
+        getSectionTitle={(entry) => formatRelativeDate(entry.clockInAt)}
         offlineTitle={t('shifts.list.offlineTitle')}
         header={
           <>
@@ -96,10 +97,7 @@ export function ShiftsScreen(): ReactNode {
               onPress={() => navigation.navigate('SyncQueue')}
             />
           ) : (
-            <ShiftRow
-              shift={entry.shift}
-              onPress={() => navigation.navigate('ShiftDetail', { shiftId: entry.shift.id })}
-            />
+            <ShiftRow shift={entry.shift} />
           )
         }
         footer={

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { getIsoDate, isDateInRange } from '../../../domain/periods';
 import type { ShiftStatusFilter } from '../../../domain/shiftStatus';
 import { useSession } from '../../../hooks/useMe';
@@ -30,6 +32,7 @@ export function useShiftEntries({ shopId, memberId, status, range }: ShiftFilter
     start_date: range?.startDate,
     end_date: range?.endDate,
   });
+  const entries = useMemo(() => mergeHistoryEntries(items, operations), [items, operations]);
 
   function isMatch(entry: HistoryEntry): boolean {
     if (entry.source === 'server') return true;
@@ -43,5 +46,5 @@ export function useShiftEntries({ shopId, memberId, status, range }: ShiftFilter
     );
   }
 
-  return { query, dropLaterPages, entries: mergeHistoryEntries(items, operations).filter(isMatch) };
+  return { query, dropLaterPages, entries: entries.filter(isMatch) };
 }

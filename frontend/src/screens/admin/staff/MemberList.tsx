@@ -2,14 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CollapsibleHeader, EmptyState, PagedList, RowGroup, SearchBox } from '../../../components';
-import { useMembers } from '../../../hooks/useMembers';
+import { useSession } from '../../../hooks/useMe';
+import { useSortedMembers } from '../../../hooks/useMembers';
 import type { MemberResponse, MemberStatus } from '../../../services/api';
 import { MemberRow } from './MemberRow';
-
-interface MemberListProps {
-  header: ReactNode;
-  onOpen(member: MemberResponse): void;
-}
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 6;
 
@@ -22,21 +18,24 @@ function normalizeForSearch(text: string): string {
     .trim();
 }
 
-export function MemberList({ header, onOpen }: MemberListProps): ReactNode {
+export function MemberList({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { query, members } = useMembers();
+  const session = useSession();
+  const { query, members } = useSortedMembers();
   const [searchText, setSearchText] = useState('');
   const [showsDeactivated, setShowsDeactivated] = useState(false);
 
   const searchTerm = normalizeForSearch(searchText);
-  const matches = members.filter((member) =>
-    normalizeForSearch(`${member.display_name} ${member.email}`).includes(searchTerm),
+  const matches = members.filter(
+    (member) =>
+      !searchTerm ||
+      normalizeForSearch(`${member.display_name} ${member.email}`).includes(searchTerm),
   );
   const filterByStatus = (status: MemberStatus): MemberResponse[] =>
     matches.filter((member) => member.status === status);
   const deactivatedMembers = filterByStatus('deactivated');
   const renderRow = (member: MemberResponse): ReactNode => (
-    <MemberRow key={member.id} member={member} onOpen={() => onOpen(member)} />
+    <MemberRow key={member.id} member={member} session={session} />
   );
 
   const footer = (
@@ -70,6 +69,7 @@ export function MemberList({ header, onOpen }: MemberListProps): ReactNode {
         ...(searchTerm ? deactivatedMembers : []),
       ]}
       getKey={(member) => member.id}
+      getSectionKey={(member) => member.status}
       getSectionTitle={(member) => t(`common.memberStatuses.${member.status}`)}
       getSectionDetail={(member) => (member.status === 'active' ? t('staff.perHour') : undefined)}
       renderItem={renderRow}

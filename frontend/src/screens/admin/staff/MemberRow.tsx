@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, IconCircle, LinkButton, ListRow, showToast } from '../../../components';
@@ -6,13 +7,13 @@ import { getMemberPermissions } from '../../../domain/memberPermissions';
 import { truncateName } from '../../../domain/text';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSession } from '../../../hooks/useMe';
+import type { Session } from '../../../hooks/useMe';
 import { useResendInvite } from '../../../hooks/useMembers';
 import type { MemberResponse } from '../../../services/api';
 
 interface MemberRowProps {
   member: MemberResponse;
-  onOpen(): void;
+  session: Session;
 }
 
 function ResendInviteButton({ member }: { member: MemberResponse }): ReactNode {
@@ -41,10 +42,10 @@ function ResendInviteButton({ member }: { member: MemberResponse }): ReactNode {
   );
 }
 
-export function MemberRow({ member, onOpen }: MemberRowProps): ReactNode {
+export const MemberRow = memo(function MemberRow({ member, session }: MemberRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
-  const session = useSession();
+  const navigation = useNavigation();
   const permissions = getMemberPermissions(session.member, member);
   const wage = formatAmount(member.hourly_wage_srd);
   const shopNames = session.shops
@@ -53,7 +54,9 @@ export function MemberRow({ member, onOpen }: MemberRowProps): ReactNode {
     .join(', ');
   const shopLabel = member.role === 'owner' ? t('common.allShops') : shopNames || t('staff.noShop');
   const subtitle = `${t(`common.roles.${member.role}`)} · ${shopLabel}`;
-  const onPress = permissions.canEditName ? onOpen : undefined;
+  const onPress = permissions.canEditName
+    ? () => navigation.navigate('MemberForm', { memberId: member.id })
+    : undefined;
 
   if (member.status === 'invited') {
     return (
@@ -77,4 +80,4 @@ export function MemberRow({ member, onOpen }: MemberRowProps): ReactNode {
       onPress={onPress}
     />
   );
-}
+});

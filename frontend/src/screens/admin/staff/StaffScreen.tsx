@@ -49,10 +49,7 @@ export function StaffScreen({
       fab={section === 'people' ? inviteAction : addShopAction}
     >
       {section === 'people' ? (
-        <MemberList
-          header={sectionControl}
-          onOpen={(member) => navigation.navigate('MemberForm', { memberId: member.id })}
-        />
+        <MemberList header={sectionControl} />
       ) : (
         <ShopList header={sectionControl} onOpen={(shop) => setShopSheet({ shop })} />
       )}

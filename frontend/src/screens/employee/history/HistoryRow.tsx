@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateColumn, ListRow, ShiftStatusBadge, SyncBadge } from '../../../components';
@@ -15,7 +15,10 @@ interface HistoryRowProps {
   correctionRequest?: CorrectionRequestResponse;
 }
 
-export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): ReactNode {
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  correctionRequest,
+}: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatTime, formatTimeRange } = useFormat();
@@ -69,4 +72,4 @@ export function HistoryRow({ entry, correctionRequest }: HistoryRowProps): React
       )}
     </>
   );
-}
+});
