@@ -116,3 +116,10 @@ describe('ExpensesScreen', () => {
     expect(screen.getByTestId('expense-total')).toHaveTextContent(/SRD\s45\.00/);
   });
 });
+
+it('offers no new expense without an active shop', async () => {
+  const me = buildMe('owner', { shops: [buildShop({ active: false })] });
+  await renderScreen(ExpensesScreen, { me });
+
+  expect(screen.queryByRole('button', { name: 'Add expense' })).toBeNull();
+});

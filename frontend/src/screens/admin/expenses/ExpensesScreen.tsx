@@ -27,7 +27,7 @@ export function ExpensesScreen(): ReactNode {
   const { formatAmount, formatDateRange, formatRelativeDate } = useFormat();
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<AdminTabParamList, 'Expenses'>>();
-  const { shops } = useSession();
+  const { shops, activeShops } = useSession();
   const shopId = params?.shopId ?? null;
   const today = useToday();
   const { range = getPresetRange('thisMonth', today) } = params ?? {};
@@ -37,6 +37,10 @@ export function ExpensesScreen(): ReactNode {
     navigation.dispatch(CommonActions.setParams(filters));
   }
 
+  const addAction = {
+    label: t('expenses.add'),
+    onPress: () => navigation.navigate('ExpenseForm', { shopId: params?.shopId }),
+  };
   const header = (
     <>
       <FilterBar>
@@ -78,10 +82,7 @@ export function ExpensesScreen(): ReactNode {
     <Screen
       title={t('common.tabs.Expenses')}
       scrollable={false}
-      fab={{
-        label: t('expenses.add'),
-        onPress: () => navigation.navigate('ExpenseForm', { shopId: params?.shopId }),
-      }}
+      fab={activeShops.length > 0 ? addAction : undefined}
     >
       <PagedList
         query={query}
