@@ -9,6 +9,8 @@ type ValidationCode = keyof typeof common.validation;
 const MAX_NAME_LENGTH = 60;
 const MIN_REASON_LENGTH = 5;
 const MAX_TEXT_LENGTH = 1000;
+/** NUL and unpaired surrogates. The server refuses them, and a queued note cannot be edited. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
 function getValidationMessage(code: ValidationCode): string {
   return i18n.t(`common.validation.${code}`);
@@ -61,6 +63,7 @@ export const reasonSchema = z
 /** A blank note becomes null. */
 export const noteSchema = z
   .string()
+  .overwrite((note) => note.replace(UNSTORABLE_CHARACTERS, ''))
   .trim()
   .max(MAX_TEXT_LENGTH, createValidationError('text_too_long'))
   .transform((note) => note || null);
