@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction, MovementType, ReconciliationCause, Role
 from kasklaar.domain.request_clock import RequestClock
-from kasklaar.errors import ConflictError, ErrorCode, RuleViolationError
-from kasklaar.models import CashMovement
+from kasklaar.errors import ConflictError, ErrorCode, NotFoundError, RuleViolationError
+from kasklaar.models import CashMovement, Shop
 from kasklaar.schemas.cash_movement import (
     CashMovementCreate,
     CashMovementPage,
@@ -18,7 +18,7 @@ from kasklaar.schemas.cash_movement import (
 from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.events import publish_change
 from kasklaar.services.filters import FilterShape, bind_filters
-from kasklaar.services.locks import get_with_shop_lock, lock_record_creation, lock_shops
+from kasklaar.services.locks import get_with_shop_lock, lock_creation_in_shop
 from kasklaar.services.movement_rules import (
     reject_void_of_own_float,
     requires_confirmation,
@@ -27,7 +27,7 @@ from kasklaar.services.movement_rules import (
 from kasklaar.services.pagination import PagedList
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
-from kasklaar.services.scope import Caller, check_shop_visible, get_visible, reject_self_approval
+from kasklaar.services.scope import Caller, get_visible, reject_self_approval
 
 
 def _select_movements(shape: FilterShape) -> RowSelect:
@@ -63,11 +63,13 @@ async def get_cash_movement(
 async def create_cash_movement(
     session: AsyncSession, caller: Caller, clock: RequestClock, request: CashMovementCreate
 ) -> CashMovementResponse:
-    await lock_record_creation(session, caller)
+    shop = await lock_creation_in_shop(session, caller, request.shop_id)
     key = {"member_id": caller.member_id, "client_id": request.client_id}
     if stored_rows := await fetch_rows(session, OWN_MOVEMENT_QUERY, key):
         return CashMovementResponse.model_validate(stored_rows[0])
 
+    if shop is None:
+        raise NotFoundError(Shop.__tablename__, request.shop_id)
     movement_time = clock.resolve_time(
         "occurred_at", request.occurred_at, is_entered=request.is_time_entered
     )
@@ -75,9 +77,6 @@ async def create_cash_movement(
     # The own shift suffices, so a queued movement arrives also after the shop was unassigned.
     if caller.role == Role.EMPLOYEE or not caller.has_shop(request.shop_id):
         occurred_at = await resolve_time_in_own_shift(session, caller, request.shop_id, occurred_at)
-    else:
-        await check_shop_visible(session, caller, request.shop_id)
-    await lock_shops(session, request.shop_id)
     movement = CashMovement(
         shop_id=request.shop_id,
         client_id=request.client_id,
@@ -86,13 +85,14 @@ async def create_cash_movement(
         note=request.note,
         occurred_at=occurred_at,
         needs_confirmation=movement_time.is_replaced,
+        shop_name=shop["name"],
+        created_by_name=caller.display_name,
     )
     await add_movement(session, caller, movement)
     await reconcile_next_count(
         session, ReconciliationCause.LATE_MOVEMENT, movement.shop_id, movement.occurred_at
     )
-    [row] = await fetch_rows(session, OWN_MOVEMENT_QUERY, key)
-    return CashMovementResponse.model_validate(row)
+    return CashMovementResponse.model_validate(movement)
 
 
 async def add_movement(session: AsyncSession, caller: Caller, movement: CashMovement) -> None:

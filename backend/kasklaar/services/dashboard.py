@@ -7,33 +7,48 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.enums import Role
 from kasklaar.domain.periods import get_current_date
 from kasklaar.models import CashMovement, Shift, Shop
-from kasklaar.schemas.report import NO_TOTALS, DashboardResponse
-from kasklaar.services.filters import bind_filters
+from kasklaar.schemas.report import NO_TOTALS, DashboardResponse, Totals
+from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.rows import RowSelect, fetch_rows
 from kasklaar.services.scope import Caller, get_scope_condition
-from kasklaar.services.shops import SHOP_NAME_ORDER
 from kasklaar.services.totals import select_totals
 
 
 async def get_dashboard(session: AsyncSession, caller: Caller) -> DashboardResponse:
     today = get_current_date()
     shape, parameters = bind_filters(caller, start_date=today, end_date=today)
-    total_rows = await fetch_rows(session, select_totals(shape, "shop_id"), parameters)
-    # The row for all shops has shop_id None.
-    totals_by_shop_id = {row["shop_id"]: row for row in total_rows}
-
-    shops = []
-    for row in await fetch_rows(session, _select_shop_states(caller.role), parameters):
-        totals = totals_by_shop_id.get(row["shop_id"])
-        if row["active"] or row["open_shift_count"] or row["flagged_shift_count"] or totals:
-            closed_shift_count = totals["shift_count"] if totals else 0
-            shops.append(
-                row | {"closed_shift_count": closed_shift_count, "totals": totals or NO_TOTALS}
-            )
-    return DashboardResponse(date=today, totals=totals_by_shop_id[None], shops=shops)
+    *shop_rows, total_row = await fetch_rows(session, _select_dashboard(shape), parameters)
+    shops = [
+        row | {"totals": row if row["has_totals"] else NO_TOTALS}
+        for row in shop_rows
+        if row["active"]
+        or row["has_totals"]
+        or row["open_shift_count"]
+        or row["flagged_shift_count"]
+    ]
+    return DashboardResponse(date=today, totals=total_row, shops=shops)
 
 
 @cache
+def _select_dashboard(shape: FilterShape) -> RowSelect:
+    """Select a row for each shop, by name, and a last row with the totals of all shops.
+
+    In one statement, a shift that is closed meanwhile counts as either open or closed.
+    """
+    shops = _select_shop_states(shape.role).subquery()
+    totals = select_totals(shape, "shop_id").subquery()
+    return (
+        select(
+            shops,
+            *(totals.c[name] for name in Totals.model_fields),
+            totals.c.shop_id.is_not(None).label("has_totals"),
+            func.coalesce(totals.c.shift_count, 0).label("closed_shift_count"),
+        )
+        .join_from(shops, totals, shops.c.shop_id == totals.c.shop_id, full=True)
+        .order_by(func.lower(shops.c.shop_name).nulls_last(), shops.c.shop_id)
+    )
+
+
 def _select_shop_states(role: Role) -> RowSelect:
     open_shifts = (
         select(Shift.shop_id, func.count().label("shift_count"))
@@ -80,5 +95,4 @@ def _select_shop_states(role: Role) -> RowSelect:
         .outerjoin(flagged_shifts, flagged_shifts.c.shop_id == Shop.id)
         .outerjoin(last_count, true())
         .where(get_scope_condition(role, Shop))
-        .order_by(*SHOP_NAME_ORDER)
     )

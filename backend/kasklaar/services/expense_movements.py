@@ -18,7 +18,7 @@ EDITED_EXPENSE_VOID_REASON = "expense_edited"
 async def add_expense_movement(
     session: AsyncSession, caller: Caller, expense: Expense, *, is_time_replaced: bool
 ) -> None:
-    await lock_shops(session, expense.shop_id)
+    """Call with the expense's shop locked."""
     movement = _build_movement(expense)
     movement.needs_confirmation = is_time_replaced
     await add_movement(session, caller, movement)

@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction
 from kasklaar.domain.request_clock import RequestClock
-from kasklaar.errors import ConflictError, ErrorCode
+from kasklaar.errors import ConflictError, ErrorCode, NotFoundError
 from kasklaar.limits import MAX_PAGE_SIZE
-from kasklaar.models import Expense
+from kasklaar.models import Expense, Shop
 from kasklaar.schemas.audit_entry import AuditEntryQuery
 from kasklaar.schemas.expense import (
     ExpenseCreate,
@@ -23,7 +23,7 @@ from kasklaar.services.date_ranges import check_date_order
 from kasklaar.services.events import Event, publish_change, publish_event
 from kasklaar.services.expense_movements import add_expense_movement, update_expense_movement
 from kasklaar.services.filters import FilterShape, bind_filters
-from kasklaar.services.locks import lock_record_creation
+from kasklaar.services.locks import lock_creation_in_shop
 from kasklaar.services.pagination import PagedList
 from kasklaar.services.photos import check_own_photo
 from kasklaar.services.rows import RowSelect, fetch_rows, fetch_value, select_fields
@@ -74,12 +74,13 @@ async def get_expense_detail(
 async def create_expense(
     session: AsyncSession, caller: Caller, clock: RequestClock, request: ExpenseCreate
 ) -> ExpenseResponse:
-    await lock_record_creation(session, caller)
+    shop = await lock_creation_in_shop(session, caller, request.shop_id)
     key = {"member_id": caller.member_id, "client_id": request.client_id}
     if stored_rows := await fetch_rows(session, OWN_EXPENSE_QUERY, key):
         return ExpenseResponse.model_validate(stored_rows[0])
 
-    await check_shop_visible(session, caller, request.shop_id)
+    if shop is None or not caller.has_shop(request.shop_id):
+        raise NotFoundError(Shop.__tablename__, request.shop_id)
     if request.receipt_photo_id is not None:
         await check_own_photo(session, caller.account_id, request.receipt_photo_id)
     payment_time = None

@@ -7,16 +7,26 @@ expense, shops by id, the business. A change of members takes the member list, t
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Uuid, any_, bindparam, func, select
+from sqlalchemy import ARRAY, BigInteger, Uuid, any_, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.models import Account, Business, CashMovement, CorrectionRequest, Shift, Shop
-from kasklaar.services.rows import execute_statement
+from kasklaar.services.rows import Row, execute_statement, fetch_rows
 from kasklaar.services.scope import Caller, get_visible
 
 ShopRecordT = TypeVar("ShopRecordT", Shift, CashMovement, CorrectionRequest)
 
 ADVISORY_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
+LOCKED_SHOP = (
+    select(Shop.id, Shop.name, Shop.active)
+    .where(Shop.id == bindparam("shop_id"), Shop.business_id == bindparam("business_id"))
+    .with_for_update(key_share=True)
+    .subquery()
+)
+# The left side of the join runs first, which keeps the lock order.
+CREATION_IN_SHOP_LOCK_STATEMENT = select(LOCKED_SHOP).outerjoin_from(
+    ADVISORY_LOCK_STATEMENT.subquery(), LOCKED_SHOP, true()
+)
 SHOP_LOCK_STATEMENT = (
     select(Shop.id)
     .where(Shop.id == any_(bindparam("shop_ids", type_=ARRAY(Uuid))))
@@ -30,14 +40,31 @@ async def lock_record_creation(session: AsyncSession, caller: Caller) -> None:
     await _take_advisory_lock(session, caller.member_id)
 
 
+async def lock_creation_in_shop(session: AsyncSession, caller: Caller, shop_id: UUID) -> Row | None:
+    """Do `lock_record_creation` and `lock_shops` in one statement.
+
+    Return the shop's name and `active`, or None if the caller's business has no such shop.
+    """
+    parameters = {
+        "key": _derive_lock_key(caller.member_id),
+        "shop_id": shop_id,
+        "business_id": caller.business_id,
+    }
+    [shop] = await fetch_rows(session, CREATION_IN_SHOP_LOCK_STATEMENT, parameters)
+    return None if shop["id"] is None else shop
+
+
 async def lock_member_list(session: AsyncSession, caller: Caller) -> None:
     """Serialize changes to members. Closes do not wait for it, so it can span sending a mail."""
     await _take_advisory_lock(session, caller.business_id)
 
 
 async def _take_advisory_lock(session: AsyncSession, record_id: UUID) -> None:
-    lock_key = int.from_bytes(record_id.bytes[:8], signed=True)
-    await execute_statement(session, ADVISORY_LOCK_STATEMENT, {"key": lock_key})
+    await execute_statement(session, ADVISORY_LOCK_STATEMENT, {"key": _derive_lock_key(record_id)})
+
+
+def _derive_lock_key(record_id: UUID) -> int:
+    return int.from_bytes(record_id.bytes[:8], signed=True)
 
 
 async def lock_shops(session: AsyncSession, *shop_ids: UUID) -> None:

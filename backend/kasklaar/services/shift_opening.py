@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,7 +7,7 @@ from kasklaar.errors import ConflictError, ErrorCode, NotFoundError, RuleViolati
 from kasklaar.models import Shift, Shop
 from kasklaar.schemas.shift import ClockInRequest, ShiftResponse
 from kasklaar.services.events import publish_change
-from kasklaar.services.locks import lock_record_creation
+from kasklaar.services.locks import lock_creation_in_shop
 from kasklaar.services.opening_float import calculate_opening_float
 from kasklaar.services.rows import Row, fetch_rows, select_fields
 from kasklaar.services.scope import Caller
@@ -18,9 +16,6 @@ IS_OWN_SHIFT = Shift.member_id == bindparam("member_id")
 OPEN_SHIFT_QUERY = select(Shift).where(IS_OWN_SHIFT, Shift.clock_out_at.is_(None))
 STORED_OR_OPEN_SHIFT_QUERY = select_fields(Shift, ShiftResponse).where(
     IS_OWN_SHIFT, (Shift.client_id == bindparam("client_id")) | Shift.clock_out_at.is_(None)
-)
-SHOP_QUERY = select(Shop.name, Shop.active).where(
-    Shop.id == bindparam("shop_id"), Shop.business_id == bindparam("business_id")
 )
 
 
@@ -31,14 +26,16 @@ async def find_open_shift(session: AsyncSession, caller: Caller) -> Shift | None
 async def clock_in(
     session: AsyncSession, caller: Caller, clock: RequestClock, request: ClockInRequest
 ) -> ShiftResponse:
-    await lock_record_creation(session, caller)
+    shop = await lock_creation_in_shop(session, caller, request.shop_id)
     key = {"member_id": caller.member_id, "client_id": request.client_id}
     rows = await fetch_rows(session, STORED_OR_OPEN_SHIFT_QUERY, key)
     for row in rows:
         if row["client_id"] == request.client_id:
             return ShiftResponse.model_validate(row)
 
-    shop = await _get_available_shop(session, caller, request.shop_id)
+    if shop is None:
+        raise NotFoundError(Shop.__tablename__, request.shop_id)
+    _check_shop_available(caller, shop)
     if rows:
         raise ConflictError(ErrorCode.OPEN_SHIFT_EXISTS, f"shift_id={rows[0]['id']} is still open")
 
@@ -64,16 +61,10 @@ async def clock_in(
     return ShiftResponse.model_validate(shift)
 
 
-async def _get_available_shop(session: AsyncSession, caller: Caller, shop_id: UUID) -> Row:
-    parameters = {"shop_id": shop_id, "business_id": caller.business_id}
-    rows = await fetch_rows(session, SHOP_QUERY, parameters)
-    if not rows:
-        raise NotFoundError(Shop.__tablename__, shop_id)
-    if not caller.has_shop(shop_id):
+def _check_shop_available(caller: Caller, shop: Row) -> None:
+    if not caller.has_shop(shop["id"]):
         raise RuleViolationError(
-            ErrorCode.SHOP_NOT_ASSIGNED, f"shop_id={shop_id} is not assigned to the caller"
+            ErrorCode.SHOP_NOT_ASSIGNED, f"shop_id={shop['id']} is not assigned to the caller"
         )
-    [shop] = rows
     if not shop["active"]:
-        raise RuleViolationError(ErrorCode.SHOP_INACTIVE, f"shop_id={shop_id} is inactive")
-    return shop
+        raise RuleViolationError(ErrorCode.SHOP_INACTIVE, f"shop_id={shop['id']} is inactive")

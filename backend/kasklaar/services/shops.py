@@ -15,8 +15,6 @@ from kasklaar.services.pagination import PagedList
 from kasklaar.services.rows import Row, RowSelect, fetch_rows, select_fields
 from kasklaar.services.scope import Caller, get_visible
 
-SHOP_NAME_ORDER = (func.lower(Shop.name), Shop.id)
-
 
 def _select_shops(shape: FilterShape) -> RowSelect:
     statement = select_fields(Shop, ShopResponse).add_columns(Shop.created_at)
@@ -25,7 +23,7 @@ def _select_shops(shape: FilterShape) -> RowSelect:
 
 @cache
 def _select_shops_by_name(shape: FilterShape) -> RowSelect:
-    return _select_shops(shape).order_by(*SHOP_NAME_ORDER)
+    return _select_shops(shape).order_by(func.lower(Shop.name), Shop.id)
 
 
 SHOP_LIST = PagedList(_select_shops, "created_at", "id")

@@ -57,7 +57,7 @@ async def test_authentication_takes_one_query(employee, record_queries):
     [
         ("/me", 4),
         ("/me/hours", 2),
-        ("/dashboard", 3),
+        ("/dashboard", 2),
         ("/review-queue", 2),
         ("/reports?period=month&date={today}", 4),
         ("/reports/staff?start_date={today}&end_date={today}", 2),
@@ -84,11 +84,11 @@ async def test_read_takes_fixed_number_of_queries(
     assert (response.status_code, len(statements)) == (200, expected_count)
 
 
-async def test_clock_in_takes_seven_queries(employee, record_queries):
+async def test_clock_in_takes_six_queries(employee, record_queries):
     with record_queries() as statements:
         await employee.clock_in()
 
-    assert len(statements) == 7
+    assert len(statements) == 6
 
 
 async def test_close_takes_eight_queries(employee, record_queries):
@@ -100,7 +100,7 @@ async def test_close_takes_eight_queries(employee, record_queries):
     assert len(statements) == 8
 
 
-@pytest.mark.parametrize(("paid_from_till", "expected_count"), [(False, 6), (True, 10)])
+@pytest.mark.parametrize(("paid_from_till", "expected_count"), [(False, 5), (True, 8)])
 async def test_expense_takes_fixed_number_of_queries(
     owner, record_queries, paid_from_till, expected_count
 ):
@@ -110,10 +110,10 @@ async def test_expense_takes_fixed_number_of_queries(
     assert len(statements) == expected_count
 
 
-async def test_cash_movement_takes_nine_queries(employee, record_queries):
+async def test_cash_movement_takes_seven_queries(employee, record_queries):
     await employee.clock_in()
 
     with record_queries() as statements:
         await employee.create_movement("bank_deposit", "100.00")
 
-    assert len(statements) == 9
+    assert len(statements) == 7

@@ -46,3 +46,16 @@ async def test_red_badge_of_an_earlier_day_stays_on_an_inactive_shop(owner):
 async def test_manager_totals_exclude_other_shops(owner, manager, other_shop_id):
     await owner.create_expense("30", shop_id=other_shop_id)
     assert (await manager.fetch("/dashboard"))["totals"]["expenses_srd"] == "0.00"
+
+
+async def test_shops_are_listed_by_name_in_any_letter_case(owner):
+    await owner.submit("/shops", name="blauwgrond")
+    await owner.submit("/shops", name="Zorg en Hoop")
+    shops = (await owner.fetch("/dashboard"))["shops"]
+    assert [shop["shop_name"] for shop in shops] == ["blauwgrond", "Centrum", "Zorg en Hoop"]
+
+
+async def test_manager_without_shops_gets_zero_totals(owner, manager):
+    await owner.update_member(manager, shop_ids=[])
+    dashboard = await manager.fetch("/dashboard")
+    assert (dashboard["shops"], dashboard["totals"]["net_result_srd"]) == ([], "0.00")
