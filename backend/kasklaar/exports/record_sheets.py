@@ -7,7 +7,6 @@ from kasklaar.domain.shift_totals import COINS_DENOMINATION
 from kasklaar.exports.document import AnyRow, Document
 from kasklaar.exports.photo_archive import get_receipt_file_name, get_sheet_file_name
 from kasklaar.exports.sheet_fields import (
-    AnySelect,
     Field,
     RecordSheet,
     build_amount_fields,
@@ -21,6 +20,7 @@ from kasklaar.exports.sheet_writer import CellType, CellValue
 from kasklaar.models import Adjustment, BanknoteCount, CashMovement, Expense, Member, Shift, Shop
 from kasklaar.services.expense_movements import EDITED_EXPENSE_VOID_REASON
 from kasklaar.services.filters import FilterShape
+from kasklaar.services.rows import RowSelect
 
 DENOMINATIONS = (500, 200, 100, 50, 20, 10, 5)
 
@@ -43,7 +43,7 @@ SHIFT_IDENTITY_FIELDS = [
 ]
 
 
-def select_shifts(shape: FilterShape) -> AnySelect:
+def select_shifts(shape: FilterShape) -> RowSelect:
     counts = select(BanknoteCount).where(BanknoteCount.shift_id == Shift.id)
     quantities = counts.with_only_columns(
         func.jsonb_object_agg(BanknoteCount.denomination, BanknoteCount.quantity)
@@ -105,7 +105,7 @@ SHIFT_SHEET = RecordSheet(
 )
 
 
-def select_adjustments(shape: FilterShape) -> AnySelect:
+def select_adjustments(shape: FilterShape) -> RowSelect:
     return (
         select(
             *Adjustment.__table__.columns,
@@ -146,7 +146,7 @@ ADJUSTMENT_SHEET = RecordSheet(
 )
 
 
-def select_expenses(shape: FilterShape) -> AnySelect:
+def select_expenses(shape: FilterShape) -> RowSelect:
     return (
         select(
             *Expense.__table__.columns,
@@ -193,7 +193,7 @@ EXPENSE_SHEET = RecordSheet(
 )
 
 
-def select_movements(shape: FilterShape) -> AnySelect:
+def select_movements(shape: FilterShape) -> RowSelect:
     return (
         select(
             *CashMovement.__table__.columns, CashMovement.shop_name, CashMovement.created_by_name

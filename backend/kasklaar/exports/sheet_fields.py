@@ -2,15 +2,12 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from typing import Any
-
-from sqlalchemy import Select
 
 from kasklaar.exports.document import AnyRow, Document
 from kasklaar.exports.sheet_writer import CellType, CellValue
 from kasklaar.services.filters import FilterShape
+from kasklaar.services.rows import RowSelect
 
-AnySelect = Select[*tuple[Any, ...]]
 ValueReader = Callable[[AnyRow, Document], CellValue]
 
 
@@ -26,7 +23,7 @@ class Field:
 @dataclass(frozen=True)
 class RecordSheet:
     title_key: str
-    select_rows: Callable[[FilterShape], AnySelect]
+    select_rows: Callable[[FilterShape], RowSelect]
     fields: list[Field]
     is_voided: Callable[[AnyRow], bool] = lambda _row: False
     printed_page_width: int = 1

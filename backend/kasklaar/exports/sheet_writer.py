@@ -7,6 +7,7 @@ from enum import Enum, auto
 from typing import NamedTuple
 
 from xlsxwriter import Workbook
+from xlsxwriter.format import Format
 
 from kasklaar.exports.document import Document, convert_to_local_time
 
@@ -67,13 +68,8 @@ class SheetWriter:
         self._sheet.set_paper(A4_PAPER)
         self._sheet.fit_to_pages(printed_page_width, 0)
         self._sheet.set_footer(f"&L{document.describe_generation()}&C&A&R&P / &N")
-        self._columns: Sequence[Column] = []
+        self._column_formats: dict[RowStyle, list[Format]] = {}
         self._row_index = 0
-        self._formats = {
-            (style, cell_type): workbook.add_format(cell_format | row_format)
-            for style, row_format in ROW_FORMATS.items()
-            for cell_type, cell_format in CELL_FORMATS.items()
-        }
 
     def write_line(self, text: str = "", *, is_title: bool = False) -> None:
         font = {"bold": True, "font_size": 16} if is_title else {"font_color": "#53636F"}
@@ -81,7 +77,13 @@ class SheetWriter:
         self._row_index += 1
 
     def write_header(self, columns: Sequence[Column]) -> None:
-        self._columns = columns
+        self._column_formats = {
+            style: [
+                self._workbook.add_format(CELL_FORMATS[column.cell_type] | row_format)
+                for column in columns
+            ]
+            for style, row_format in ROW_FORMATS.items()
+        }
         self._sheet.set_row(self._row_index, HEADER_HEIGHT)
         for index, column in enumerate(columns):
             alignment = "left" if column.cell_type == CellType.TEXT else "right"
@@ -93,8 +95,8 @@ class SheetWriter:
         self._row_index += 1
 
     def write_row(self, values: Sequence[CellValue], style: RowStyle = RowStyle.PLAIN) -> None:
-        for index, (column, value) in enumerate(zip(self._columns, values, strict=True)):
-            cell_format = self._formats[style, column.cell_type]
+        cells = zip(values, self._column_formats[style], strict=True)
+        for index, (value, cell_format) in enumerate(cells):
             if isinstance(value, str):
                 self._sheet.write_string(self._row_index, index, value, cell_format)
             elif isinstance(value, datetime):
@@ -110,4 +112,5 @@ class SheetWriter:
         """Call last, on a sheet that is one table with its header in the first row."""
         self._sheet.freeze_panes(1, 0)
         self._sheet.repeat_rows(0)
-        self._sheet.autofilter(0, 0, self._row_index - 1, len(self._columns) - 1)
+        column_count = len(self._column_formats[RowStyle.PLAIN])
+        self._sheet.autofilter(0, 0, self._row_index - 1, column_count - 1)

@@ -17,6 +17,7 @@ from kasklaar.models import Adjustment, Shift
 from kasklaar.schemas.report import MemberTotals, ShiftTotals
 from kasklaar.services.filters import bind_range_query
 from kasklaar.services.staff_report import get_staff_report
+from kasklaar.services.totals import build_closed_shift_condition
 
 SHIFT_COLUMNS = [
     ("date", 29, "LEFT"),
@@ -46,24 +47,21 @@ class TimesheetMember(NamedTuple):
 async def write_timesheet(
     document: Document, member: TimesheetMember, path: Path, session: AsyncSession
 ) -> None:
-    shape, parameters = bind_range_query(document.caller, document.query)
-    filters = [
-        shape.build_condition(Shift),
-        Shift.member_id == member.id,
-        Shift.clock_out_at.is_not(None),
-    ]
+    shape, parameters = bind_range_query(document.caller, document.query, member_id=member.id)
+    condition = build_closed_shift_condition(shape)
     shifts = (
-        await session.scalars(select(Shift).where(*filters).order_by(Shift.clock_in_at), parameters)
+        await session.scalars(
+            select(Shift).where(condition).order_by(Shift.clock_in_at), parameters
+        )
     ).all()
     adjustments = await session.scalars(
         select(Adjustment)
         .join(Shift)
-        .where(*filters)
+        .where(condition)
         .order_by(Shift.clock_in_at, Adjustment.created_at),
         parameters,
     )
-    report = await get_staff_report(session, document.caller, document.query)
-    member_totals = next((row for row in report.members if row.member_id == member.id), None)
+    report = await get_staff_report(session, document.caller, document.query, member.id)
 
     translate = document.translate
     title = f"{translate('timesheet')} · {member.display_name}"
@@ -75,10 +73,11 @@ async def write_timesheet(
         size=10,
         color=SECONDARY_TEXT_COLOR,
     )
-    if member_totals is None:
+    if not report.members:
         pdf.ln(8)
         pdf.write_text(translate("no_shifts"), size=11)
     else:
+        [member_totals] = report.members
         pdf.write_key_figures(_build_key_figures(document, member_totals))
         pdf.write_table(
             SHIFT_COLUMNS,

@@ -43,9 +43,15 @@ def bind_filters(
     return FilterShape(caller.role, tuple(values)), caller.scope_parameters | values | times
 
 
-def bind_range_query(caller: Caller, query: DateRangeQuery) -> tuple[FilterShape, Parameters]:
+def bind_range_query(
+    caller: Caller, query: DateRangeQuery, **columns: Any
+) -> tuple[FilterShape, Parameters]:
     return bind_filters(
-        caller, start_date=query.start_date, end_date=query.end_date, shop_id=query.shop_id
+        caller,
+        start_date=query.start_date,
+        end_date=query.end_date,
+        shop_id=query.shop_id,
+        **columns,
     )
 
 

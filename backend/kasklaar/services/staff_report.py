@@ -2,6 +2,7 @@
 
 from decimal import Decimal
 from functools import cache
+from uuid import UUID
 
 from sqlalchemy import Date, DateTime, bindparam, cast, extract, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -32,11 +33,12 @@ OWN_HOURS_HISTORY = 365 * ONE_DAY
 
 
 async def get_staff_report(
-    session: AsyncSession, caller: Caller, query: DateRangeQuery
+    session: AsyncSession, caller: Caller, query: DateRangeQuery, member_id: UUID | None = None
 ) -> StaffReportResponse:
+    """Report on every member with a shift in the caller's scope, or only on `member_id`."""
     date_range = validate_date_range(query.start_date, query.end_date)
     await check_shop_visible(session, caller, query.shop_id)
-    shape, parameters = bind_range_query(caller, query)
+    shape, parameters = bind_range_query(caller, query, member_id=member_id)
     rows = await fetch_rows(session, _select_member_totals(shape), parameters)
     # The rollup's row for all members has member_id None.
     row_by_member_id = {row["member_id"]: row for row in rows}
