@@ -1,5 +1,6 @@
 """The page design of PDF documents."""
 
+import re
 from collections.abc import Sequence
 from pathlib import Path
 
@@ -10,6 +11,8 @@ from kasklaar.exports.document import Document
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 FONT_FAMILY = "Nunito"
+CHINESE_FONT_FAMILY = "noto-sans-sc"
+CHINESE_CHARACTER = re.compile("[\u3000-\u9fff\uff00-\uffef]")
 
 PRIMARY_COLOR = (0, 113, 174)
 CONTAINER_COLOR = (220, 236, 250)
@@ -60,6 +63,7 @@ class PdfLayout(FPDF):
         is_bold: bool = False,
         color: tuple[int, int, int] = TEXT_COLOR,
     ) -> None:
+        self._load_chinese_font(text)
         self.set_font(FONT_FAMILY, "B" if is_bold else "", size)
         self.set_text_color(color)
         self.multi_cell(
@@ -92,6 +96,7 @@ class PdfLayout(FPDF):
         total_row: Sequence[str] | None = None,
     ) -> None:
         """`columns` holds (label key, relative width, "LEFT" or "RIGHT")."""
+        self._load_chinese_font("".join(text for row in rows for text in row))
         self.ln(4)
         self.set_font(FONT_FAMILY, size=8)
         self.set_text_color(TEXT_COLOR)
@@ -124,3 +129,9 @@ class PdfLayout(FPDF):
             start_x = MARGIN + index * (width + SIGNATURE_GAP)
             self.line(start_x, line_y, start_x + width, line_y)
             self.text(start_x, line_y + 5, label)
+
+    def _load_chinese_font(self, text: str) -> None:
+        """Load it only if `text` needs it, because reading the font slows every timesheet."""
+        if CHINESE_FONT_FAMILY not in self.fonts and CHINESE_CHARACTER.search(text):
+            self.add_font(CHINESE_FONT_FAMILY, "", FONT_DIRECTORY / "NotoSansSC_400Regular.ttf")
+            self.set_fallback_fonts([CHINESE_FONT_FAMILY], exact_match=False)

@@ -36,6 +36,16 @@ async def test_accented_name_is_printed(records):
     assert "Zoë Pinas" in await read_timesheet(records.zoe)
 
 
+async def test_chinese_member_name_is_printed(owner):
+    member = await owner.add_member(display_name="陈美玲")
+    assert "陈美玲" in await read_timesheet(member)
+
+
+async def test_chinese_shop_name_is_printed_in_a_shift_row(owner, records):
+    await owner.patch(f"/shops/{owner.shop_id}", name="陈记超市")
+    assert "陈记超市" in await read_timesheet(records.zoe)
+
+
 async def test_period_without_shifts_says_so(employee):
     assert "No closed shifts in this period." in await read_timesheet(employee)
 
