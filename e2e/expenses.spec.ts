@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { combineDateAndTime } from '../frontend/src/domain/periods';
-import { api, expect, getDateDaysAgo, goOffline, goOnline, test, type ApiUser } from './support';
+import {
+  api,
+  expect,
+  getDateDaysAgo,
+  goOffline,
+  goOnline,
+  test,
+  waitForCamera,
+  type ApiUser,
+} from './support';
 
 async function fillNewExpense(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Expenses' }).click();
@@ -35,6 +44,7 @@ test('sends an offline expense once, with its receipt, after a restart', async (
   );
   await goOffline(page);
   await page.getByRole('button', { name: 'Add receipt photo' }).click();
+  await waitForCamera(page);
   await page.getByRole('button', { name: 'Take photo' }).click();
   await page.getByRole('button', { name: 'Save expense' }).click();
   const row = page.getByRole('button', { name: /Paper rolls/ });
