@@ -8,12 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.periods import DateRange, get_period_range, get_previous_period_range
 from kasklaar.errors import NotFoundError
 from kasklaar.models import Shop
-from kasklaar.schemas.report import (
-    NO_TOTALS,
-    RangeReport,
-    ReportQuery,
-    ReportResponse,
-)
+from kasklaar.schemas.report import NO_TOTALS, RangeReport, ReportQuery, ReportResponse
 from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.rows import RowSelect, fetch_rows, fetch_value
 from kasklaar.services.scope import Caller

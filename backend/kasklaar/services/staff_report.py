@@ -10,11 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.enums import Period
 from kasklaar.domain.periods import ONE_DAY, get_current_date, get_day_start, get_period_range
 from kasklaar.models import Member, Shift
-from kasklaar.schemas.report import (
-    DateRangeQuery,
-    HoursResponse,
-    StaffReportResponse,
-)
+from kasklaar.schemas.report import DateRangeQuery, HoursResponse, StaffReportResponse
 from kasklaar.services.date_ranges import validate_date_range
 from kasklaar.services.filters import FilterShape, bind_range_query
 from kasklaar.services.rows import Row, RowSelect, fetch_rows

@@ -2,11 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-    create_client_id,
-    read_error,
-)
+from tests.support.api_user import assert_fields, create_client_id, read_error
 from tests.support.times import get_time
 
 pytestmark = pytest.mark.usefixtures("clock")

@@ -1,8 +1,6 @@
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-)
+from tests.support.api_user import assert_fields
 
 pytestmark = pytest.mark.usefixtures("clock")
 

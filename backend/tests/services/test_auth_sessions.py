@@ -3,10 +3,7 @@ from datetime import timedelta
 import jwt
 import pytest
 
-from tests.support.api_user import (
-    ApiUser,
-    read_error,
-)
+from tests.support.api_user import ApiUser, read_error
 
 pytestmark = pytest.mark.usefixtures("clock")
 

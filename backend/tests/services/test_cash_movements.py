@@ -2,11 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.api_user import (
-    create_client_id,
-    read_error,
-    read_json,
-)
+from tests.support.api_user import create_client_id, read_error, read_json
 from tests.support.times import get_time, parse_time
 
 pytestmark = pytest.mark.usefixtures("clock")

@@ -2,9 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-)
+from tests.support.api_user import assert_fields
 
 pytestmark = pytest.mark.usefixtures("clock")
 

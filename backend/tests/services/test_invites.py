@@ -4,13 +4,7 @@ from unittest.mock import AsyncMock
 import pytest
 
 from kasklaar.errors import ErrorCode, ServiceUnavailableError
-from tests.support.api_user import (
-    ApiUser,
-    assert_fields,
-    create_email,
-    read_error,
-    read_json,
-)
+from tests.support.api_user import ApiUser, assert_fields, create_email, read_error, read_json
 
 pytestmark = pytest.mark.usefixtures("clock")
 

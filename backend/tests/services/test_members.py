@@ -2,10 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-    read_error,
-)
+from tests.support.api_user import assert_fields, read_error
 
 pytestmark = pytest.mark.usefixtures("clock")
 

@@ -2,10 +2,7 @@ from base64 import urlsafe_b64encode
 
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-    read_error,
-)
+from tests.support.api_user import assert_fields, read_error
 from tests.support.times import get_time
 
 pytestmark = pytest.mark.usefixtures("clock")

@@ -2,9 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-)
+from tests.support.api_user import assert_fields
 from tests.support.times import get_time
 
 pytestmark = pytest.mark.usefixtures("clock")

@@ -1,8 +1,6 @@
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-)
+from tests.support.api_user import assert_fields
 from tests.support.times import get_time
 
 pytestmark = pytest.mark.usefixtures("clock")

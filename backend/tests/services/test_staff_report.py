@@ -1,9 +1,6 @@
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-    read_error,
-)
+from tests.support.api_user import assert_fields, read_error
 from tests.support.times import CURRENT_TIME, get_time, parse_time
 
 pytestmark = pytest.mark.usefixtures("clock")
