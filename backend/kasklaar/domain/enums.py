@@ -38,6 +38,7 @@ class ReconciliationCause(StrEnum):
     LATE_MOVEMENT = auto()
     VOIDED_MOVEMENT = auto()
     EDITED_EXPENSE = auto()
+    LATE_COMMISSION = auto()
 
 
 class MovementType(StrEnum):

@@ -98,6 +98,10 @@ LABELS = {
     ),
     "voided_movement": ("Een kasmutatie is ongeldig gemaakt", "A cash movement was voided"),
     "edited_expense": ("Een uitgave uit de kas is gewijzigd", "A till expense was edited"),
+    "late_commission": (
+        "De afsluiting kwam alsnog binnen, met de eigen commissie",
+        "The close arrived after all, with its own commission",
+    ),
     "weekdays": ("ma di wo do vr za zo", "Mon Tue Wed Thu Fri Sat Sun"),
 }
 

@@ -14,7 +14,14 @@ from kasklaar.schemas.shift import (
     ShiftQuery,
     ShiftResponse,
 )
-from kasklaar.services import adjustments, shift_closing, shift_details, shift_opening, shifts
+from kasklaar.services import (
+    adjustments,
+    force_close,
+    shift_closing,
+    shift_details,
+    shift_opening,
+    shifts,
+)
 
 router = APIRouter(tags=["shifts"])
 
@@ -51,7 +58,7 @@ async def get_shift(
 async def force_close_shift(
     session: RequestSession, clock: Clock, caller: Admin, shift_id: UUID, request: ForceCloseRequest
 ) -> ShiftDetailResponse:
-    return await shift_closing.force_close_shift(session, caller, clock, shift_id, request)
+    return await force_close.force_close_shift(session, caller, clock, shift_id, request)
 
 
 @router.post("/shifts/{shift_id}/review")

@@ -1,4 +1,4 @@
-"""Corrects a count that was closed on a float that has since turned out to be wrong."""
+"""Automatic adjustments, for figures that a late arrival has made wrong."""
 
 from datetime import datetime
 from uuid import UUID
@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AdjustmentType, ReconciliationCause, ShiftStatus
-from kasklaar.models import Adjustment
+from kasklaar.domain.shift_totals import ZERO
+from kasklaar.models import Adjustment, Shift
 from kasklaar.services.events import publish_change
 from kasklaar.services.opening_float import calculate_opening_float, find_next_counted_shift
 
@@ -44,3 +45,20 @@ async def reconcile_next_count(
     shift.automatic_adjustment_srd = float_error_srd
     shift.changed_since_review = shift.status == ShiftStatus.REVIEWED
     await publish_change(session, shift, "adjusted")
+
+
+def reverse_commission_adjustments(session: AsyncSession, shift: Shift) -> None:
+    """Call when a force-closed shift gets its count, whose commission they had substituted for."""
+    if shift.commission_adjustment_srd == 0:
+        return
+    cause = ReconciliationCause.LATE_COMMISSION
+    session.add(
+        Adjustment(
+            shift_id=shift.id,
+            adjustment_type=AdjustmentType.COMMISSION,
+            amount_srd=-shift.commission_adjustment_srd,
+            reconciliation_cause=cause,
+            reason=f"{cause}: the close has commission_srd={shift.commission_srd}",
+        )
+    )
+    shift.commission_adjustment_srd = ZERO

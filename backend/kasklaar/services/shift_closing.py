@@ -1,4 +1,4 @@
-"""The two ways in which a shift ends: the member's close and an administrator's force-close."""
+"""A member ends their own shift with a cash count."""
 
 from datetime import datetime
 from decimal import Decimal
@@ -9,34 +9,24 @@ from sqlalchemy import bindparam, exists, func, insert, literal_column, select, 
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from kasklaar.domain.enums import AuditAction, ReconciliationCause, Role, ShiftStatus
+from kasklaar.domain.enums import ReconciliationCause, Role
 from kasklaar.domain.request_clock import RequestClock
 from kasklaar.domain.shift_totals import (
     COINS_DENOMINATION,
     MAX_SHIFT_DURATION,
     calculate_cash_totals,
-    calculate_hours,
-    calculate_labor_cost,
 )
 from kasklaar.errors import ConflictError, ErrorCode, NotFoundError, RuleViolationError
 from kasklaar.models import BanknoteCount, Business, Member, Photo, Shift, Shop
-from kasklaar.schemas.shift import (
-    CloseShiftRequest,
-    ForceCloseRequest,
-    ShiftDetailResponse,
-    ShiftResponse,
-)
-from kasklaar.services.audit import take_snapshot, write_audit_entry
+from kasklaar.schemas.shift import CloseShiftRequest, ShiftResponse
 from kasklaar.services.auth_sessions import Identity
+from kasklaar.services.clock_out import mark_overlaps, set_clock_out
 from kasklaar.services.events import publish_change
-from kasklaar.services.locks import get_with_shop_lock
 from kasklaar.services.movement_rules import require_confirmation_of_own_movements
 from kasklaar.services.opening_float import calculate_opening_float
 from kasklaar.services.photos import IS_OWN_PHOTO
-from kasklaar.services.reconciliation import reconcile_next_count
+from kasklaar.services.reconciliation import reconcile_next_count, reverse_commission_adjustments
 from kasklaar.services.rows import Row, execute_statement
-from kasklaar.services.scope import Caller, reject_self_approval
-from kasklaar.services.shift_details import get_shift_detail
 
 IS_STORED_CLOSE = Shift.close_client_id == bindparam("close_client_id")
 OTHER_SHIFT = aliased(Shift)
@@ -68,16 +58,6 @@ SLIP_NUMBER_STATEMENT = (
     .where(Business.id == bindparam("business_id"))
     .values(last_slip_number=Business.last_slip_number + 1)
     .returning(Business.last_slip_number, Business.tolerance_srd)
-)
-MARK_OVERLAPS_STATEMENT = (
-    update(Shift)
-    .where(
-        Shift.member_id == bindparam("own_member_id"),
-        Shift.clock_in_at < bindparam("end_time"),
-        Shift.clock_out_at > bindparam("start_time"),
-    )
-    .values(overlapping=True)
-    .returning(Shift.id)
 )
 BANKNOTE_COUNT_STATEMENT = insert(BanknoteCount)
 
@@ -120,14 +100,15 @@ async def close_shift(
     slip_number, tolerance_srd = await _allocate_slip_number(session, shift.business_id)
     if not shift.force_closed:
         if state.may_overlap:
-            await _mark_overlaps(session, shift, count_time.value)
-        _set_clock_out(shift, count_time.value)
+            await mark_overlaps(session, shift, count_time.value)
+        set_clock_out(shift, count_time.value)
 
     _set_cash_count(shift, request, opening_float.opening_float_srd, tolerance_srd)
     shift.slip_number = slip_number
     shift.counted_at = count_time.value
     shift.close_received_at = clock.received_at
     shift.time_replaced = shift.time_replaced or count_time.is_replaced
+    reverse_commission_adjustments(session, shift)
     if banknote_counts := _build_banknote_counts(shift.id, request):
         await execute_statement(session, BANKNOTE_COUNT_STATEMENT, banknote_counts)
     if state.shop_last_counted_at is not None and state.shop_last_counted_at >= count_time.value:
@@ -140,36 +121,6 @@ async def close_shift(
         )
     await publish_change(session, shift, "closed")
     return ShiftResponse.model_validate(shift)
-
-
-async def force_close_shift(
-    session: AsyncSession,
-    caller: Caller,
-    clock: RequestClock,
-    shift_id: UUID,
-    request: ForceCloseRequest,
-) -> ShiftDetailResponse:
-    shift = await get_with_shop_lock(session, caller, Shift, shift_id)
-    reject_self_approval(caller, shift.member_id)
-    if shift.status != ShiftStatus.OPEN:
-        raise ConflictError(
-            ErrorCode.SHIFT_ALREADY_CLOSED, f"shift_id={shift.id} has status={shift.status}"
-        )
-    clock_out_at = clock.resolve_entered_time("clock_out_at", request.clock_out_at)
-    if clock_out_at < shift.clock_in_at:
-        raise RuleViolationError(
-            ErrorCode.VALIDATION_ERROR,
-            f"clock_out_at={clock_out_at.isoformat()} is before "
-            f"clock_in_at={shift.clock_in_at.isoformat()}",
-        )
-    before = take_snapshot(shift)
-    await _mark_overlaps(session, shift, clock_out_at)
-    _set_clock_out(shift, clock_out_at)
-    shift.status = ShiftStatus.CLOSED
-    shift.force_closed = True
-    await write_audit_entry(session, caller, shift, AuditAction.FORCE_CLOSE, before)
-    await publish_change(session, shift, "force_closed")
-    return await get_shift_detail(session, caller, shift.id)
 
 
 async def _lock_own_shift(
@@ -195,26 +146,6 @@ async def _allocate_slip_number(session: AsyncSession, business_id: UUID) -> tup
     result = await execute_statement(session, SLIP_NUMBER_STATEMENT, {"business_id": business_id})
     slip_number, tolerance_srd = result.one()
     return slip_number, tolerance_srd
-
-
-async def _mark_overlaps(session: AsyncSession, shift: Shift, clock_out_at: datetime) -> None:
-    """Call while `shift` is open, so that it does not match itself."""
-    overlapping_shifts = await execute_statement(
-        session,
-        MARK_OVERLAPS_STATEMENT,
-        {
-            "own_member_id": shift.member_id,
-            "start_time": shift.clock_in_at,
-            "end_time": clock_out_at,
-        },
-    )
-    shift.overlapping = overlapping_shifts.first() is not None
-
-
-def _set_clock_out(shift: Shift, clock_out_at: datetime) -> None:
-    shift.clock_out_at = clock_out_at
-    shift.hours = calculate_hours(clock_out_at - shift.clock_in_at)
-    shift.labor_cost_srd = calculate_labor_cost(shift.hours, shift.wage_at_shift_srd)
 
 
 def _set_cash_count(

@@ -3,11 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api_user import (
-    assert_fields,
-    create_client_id,
-    read_error,
-)
+from tests.support.api_user import assert_fields, create_client_id, read_error
 from tests.support.fixtures import load_fixture
 from tests.support.times import CURRENT_TIME, get_time, parse_time
 
@@ -189,6 +185,16 @@ async def test_late_close_fills_in_the_count_and_keeps_the_forced_clock_out(owne
         status="flagged",
         sheet_photo_id=body["sheet_photo_id"],
     )
+
+
+async def test_late_commission_replaces_the_one_adjusted_in_meanwhile(owner, employee):
+    shift = await employee.clock_in(clock_in_at=get_time("08:00"))
+    await owner.force_close(shift, get_time("16:00"))
+    await owner.adjust_shift(shift, adjustment_type="commission", amount_srd="140")
+    await employee.close_shift(shift, commission_srd="150")
+    detail = await owner.get_shift(shift)
+    assert detail["adjusted_commission_srd"] == "150.00"
+    assert [item["amount_srd"] for item in detail["adjustments"]] == ["140.00", "-140.00"]
 
 
 async def test_late_close_returns_a_reviewed_shift_to_the_review_queue(owner, employee):

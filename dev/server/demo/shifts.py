@@ -31,7 +31,14 @@ from kasklaar.schemas.shift import (
     ForceCloseRequest,
     ShiftResponse,
 )
-from kasklaar.services import adjustments, correction_requests, shift_closing, shift_opening, shifts
+from kasklaar.services import (
+    adjustments,
+    correction_requests,
+    force_close,
+    shift_closing,
+    shift_opening,
+    shifts,
+)
 
 SHIFT_DURATION = timedelta(hours=6)
 FOLLOW_UP_DELAY = timedelta(hours=11)
@@ -156,7 +163,7 @@ async def close_shift(simulation: Simulation, plan: ShiftPlan, shift: ShiftRespo
 async def force_close_shift(simulation: Simulation, plan: ShiftPlan, shift: ShiftResponse) -> None:
     request = ForceCloseRequest(clock_out_at=plan.end_time)
     async with simulation.open_session() as session:
-        await shift_closing.force_close_shift(
+        await force_close.force_close_shift(
             session, simulation.get_caller(OWNER), simulation.clock, shift.id, request
         )
     takings_srd = choose_balance(simulation.random, plan)

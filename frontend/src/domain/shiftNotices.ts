@@ -24,7 +24,9 @@ export type ShiftNotice =
 /** Returns every circumstance that applies; `review_reason` holds only the main one. */
 export function getShiftNotices(shift: ShiftDetailResponse): ShiftNotice[] {
   const reason = shift.review_reason;
-  const isReconciled = shift.adjustments.some((adjustment) => adjustment.reconciliation_cause);
+  const isReconciled = shift.adjustments.some(
+    (adjustment) => adjustment.adjustment_type === 'cash' && adjustment.reconciliation_cause,
+  );
   const conditions: Record<ShiftNotice, boolean> = {
     open_too_long:
       shift.status === 'open' &&

@@ -1,4 +1,9 @@
-import { buildClosedShift, buildOpenShift, getTimeHoursAgo } from '../../../dev/fake-api';
+import {
+  buildAdjustment,
+  buildClosedShift,
+  buildOpenShift,
+  getTimeHoursAgo,
+} from '../../../dev/fake-api';
 import { getLateReceiptTime, getShiftNotices } from '../../src/domain/shiftNotices';
 import { buildExplainedShift, buildUncountedShift } from '../support';
 
@@ -25,6 +30,14 @@ describe('getShiftNotices', () => {
     ],
   ])('returns %j for case %#', (expectedNotices, shift) => {
     expect(getShiftNotices(shift)).toEqual(expectedNotices);
+  });
+
+  it('does not attribute an automatic commission adjustment to the float', () => {
+    const adjustment = buildAdjustment({
+      adjustment_type: 'commission',
+      reconciliation_cause: 'late_commission',
+    });
+    expect(getShiftNotices(buildClosedShift({ adjustments: [adjustment] }))).toEqual([]);
   });
 });
 

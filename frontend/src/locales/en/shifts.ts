@@ -59,6 +59,7 @@ export const shifts = {
       late_movement: 'Cash in or out was recorded later.',
       voided_movement: 'A cash book entry was voided.',
       edited_expense: 'An expense paid from the till was changed.',
+      late_commission: 'The close arrived after all, with its own commission.',
     },
   },
   adjustmentForm: {

@@ -61,6 +61,7 @@ export const shifts: typeof english = {
       late_movement: 'Geld in of uit de kas is later geboekt.',
       voided_movement: 'Een boeking in het kasboek is ongeldig gemaakt.',
       edited_expense: 'Een uitgave uit de kas is gewijzigd.',
+      late_commission: 'De afsluiting kwam alsnog binnen, met de eigen commissie.',
     },
   },
   adjustmentForm: {
