@@ -10,23 +10,29 @@ export interface BanknoteQuantity {
   quantity: number;
 }
 
-export interface ShiftFigures {
+interface CashFigures {
   openingFloatCents: number;
   balanceCents: number;
   banknotes: readonly BanknoteQuantity[];
   coinsCents: number;
-  durationMs: number;
-  wageCents: number;
   toleranceCents: number;
 }
 
-export interface ShiftTotals {
+export interface ShiftFigures extends CashFigures {
+  durationMs: number;
+  wageCents: number;
+}
+
+export interface CashTotals {
   expectedCashCents: number;
   countedCashCents: number;
   differenceCents: number;
+  status: 'closed' | 'flagged';
+}
+
+export interface ShiftTotals extends CashTotals {
   hoursHundredths: number;
   laborCostCents: number;
-  status: 'closed' | 'flagged';
 }
 
 /** Divides non-negative integers and rounds half up, without a fractional intermediate value. */
@@ -58,18 +64,24 @@ export function isWithinTolerance(differenceCents: number, toleranceCents: numbe
   return Math.abs(differenceCents) <= toleranceCents;
 }
 
-/** Previews the figures that the server stores. `fixtures/shift-totals.json` keeps both equal. */
-export function calculateShiftTotals(figures: ShiftFigures): ShiftTotals {
+export function calculateCashTotals(figures: CashFigures): CashTotals {
   const expectedCashCents = figures.openingFloatCents + figures.balanceCents;
   const countedCashCents = calculateCountedCash(figures.banknotes, figures.coinsCents);
   const differenceCents = countedCashCents - expectedCashCents;
-  const hoursHundredths = calculateHours(figures.durationMs);
   return {
     expectedCashCents,
     countedCashCents,
     differenceCents,
+    status: isWithinTolerance(differenceCents, figures.toleranceCents) ? 'closed' : 'flagged',
+  };
+}
+
+/** Previews the figures that the server stores. `fixtures/shift-totals.json` keeps both equal. */
+export function calculateShiftTotals(figures: ShiftFigures): ShiftTotals {
+  const hoursHundredths = calculateHours(figures.durationMs);
+  return {
+    ...calculateCashTotals(figures),
     hoursHundredths,
     laborCostCents: calculateLaborCost(hoursHundredths, figures.wageCents),
-    status: isWithinTolerance(differenceCents, figures.toleranceCents) ? 'closed' : 'flagged',
   };
 }

@@ -55,6 +55,17 @@ it('re-renders only the clock while it runs', async () => {
   expect(texts).toEqual(['At work in Centrum', expect.stringMatching(/^8:00:0\d$/), 'Since 08:00']);
 });
 
+it('re-renders only the running time of the summary', async () => {
+  const shift = buildOpenShift({ clock_in_at: getTimeHoursAgo(8) });
+  await renderCloseShift({ api: createApi([shift]) });
+  await advanceToSummary();
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  const texts = await collectRenderedTexts(() => act(() => jest.advanceTimersByTimeAsync(20_000)));
+
+  expect(texts).toEqual(['Commission 150.00', '09:00–17:00 · 8.01 h', 'Retake']);
+});
+
 it('closes a shift in six taps', async () => {
   await renderApp({ api: createApi([buildOpenShift()]) });
   const pressSpy = jest.spyOn(fireEvent, 'press');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, FigureRow, LinkButton } from '../../../components';
-import type { ShiftTotals } from '../../../domain/shiftTotals';
+import type { CashTotals } from '../../../domain/shiftTotals';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OpeningFloat } from '../../../hooks/useOpeningFloat';
 import type { CloseStep } from '../../../services/sync/closeDrafts';
@@ -11,7 +11,7 @@ import { spacing } from '../../../theme';
 interface CashFiguresCardProps {
   openingFloat: OpeningFloat;
   balanceCents: number;
-  totals: ShiftTotals;
+  totals: CashTotals;
   onSelectStep(step: CloseStep): void;
 }
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Icon, KeyFigure, Text } from '../../../components';
-import type { ShiftTotals } from '../../../domain/shiftTotals';
+import type { CashTotals } from '../../../domain/shiftTotals';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OpeningFloat } from '../../../hooks/useOpeningFloat';
 import { spacing } from '../../../theme';
 
 interface DifferenceCardProps {
-  totals: ShiftTotals;
+  totals: CashTotals;
   toleranceCents: number;
   openingFloat: OpeningFloat;
   onRecount(): void;

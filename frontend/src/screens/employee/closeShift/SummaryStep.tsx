@@ -1,29 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  ConfirmDialog,
-  LinkButton,
-  Notice,
-  PhotoRow,
-  RowGroup,
-  TextField,
-} from '../../../components';
+import { Button, Card, Notice, TextField } from '../../../components';
 import { parseDecimal } from '../../../domain/money';
 import { getDurationLevel } from '../../../domain/shiftDuration';
-import { calculateShiftTotals } from '../../../domain/shiftTotals';
+import { calculateCashTotals } from '../../../domain/shiftTotals';
 import { useClock } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useMe';
 import type { OpeningFloat } from '../../../hooks/useOpeningFloat';
-import { useStoredPhotoSource } from '../../../hooks/usePhoto';
 import type { CloseDraft, CloseStep } from '../../../services/sync/closeDrafts';
 import { CashFiguresCard } from './CashFiguresCard';
 import { createBanknotes, figuresSchema, type CloseShiftFormHandle } from './closeShiftSchema';
 import { DifferenceCard } from './DifferenceCard';
+import { LongShiftDialog } from './LongShiftDialog';
+import { SheetPhotoRow } from './SheetPhotoRow';
 import { StepScreen } from './StepScreen';
 import { useSubmitClose } from './useSubmitClose';
 
@@ -37,9 +28,8 @@ interface SummaryStepProps {
 
 export function SummaryStep({ draft, onSelectStep, ...props }: SummaryStepProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatAmount, formatDateTime, formatHours, formatTimeRange } = useFormat();
-  const { member, business } = useSession();
+  const { formatDateTime } = useFormat();
+  const { business } = useSession();
   const { form } = props;
   const { shift, startedAt, photoFileName } = draft;
   const { openingFloat, isShiftOpen, onSubmit, isSubmitting, errorMessage } = useSubmitClose({
@@ -47,24 +37,21 @@ export function SummaryStep({ draft, onSelectStep, ...props }: SummaryStepProps)
     shift,
     photoFileName,
   });
-  const photoSource = useStoredPhotoSource(photoFileName);
-  const nowMs = useClock(Number);
+  // A force-close has already set the hours, so no duration limit applies after it.
+  const durationLevel = useClock((nowMs) =>
+    isShiftOpen ? getDurationLevel(shift.clockInAt, nowMs) : 'normal',
+  );
   const [isConfirming, setIsConfirming] = useState(false);
 
   const figures = figuresSchema.parse(form.getValues());
   const toleranceCents = parseDecimal(business.tolerance_srd);
-  const totals = calculateShiftTotals({
+  const totals = calculateCashTotals({
     openingFloatCents: openingFloat.cents,
     balanceCents: figures.balance,
     banknotes: createBanknotes(figures.quantities),
     coinsCents: figures.coins,
-    durationMs: nowMs - Date.parse(shift.clockInAt),
-    wageCents: parseDecimal(member.hourly_wage_srd),
     toleranceCents,
   });
-  const hours = formatHours(totals.hoursHundredths);
-  // A force-close has already set the hours, so no duration limit applies after it.
-  const durationLevel = isShiftOpen ? getDurationLevel(shift.clockInAt, nowMs) : 'normal';
   const previousCountAt = openingFloat.parts.previous_count?.counted_at;
 
   return (
@@ -104,27 +91,13 @@ export function SummaryStep({ draft, onSelectStep, ...props }: SummaryStepProps)
         totals={totals}
         onSelectStep={onSelectStep}
       />
-      <RowGroup>
-        <PhotoRow
-          source={photoSource}
-          title={`${t('common.figures.commission')} ${formatAmount(figures.commission)}`}
-          subtitle={
-            isShiftOpen ? `${formatTimeRange(shift.clockInAt, nowMs)} · ${hours}` : shift.shopName
-          }
-          onPress={() =>
-            navigation.navigate('PhotoViewer', {
-              title: t('closeShift.photo.title'),
-              fileName: photoFileName,
-            })
-          }
-          action={
-            <LinkButton
-              label={t('closeShift.photo.retake')}
-              onPress={() => onSelectStep('photo')}
-            />
-          }
-        />
-      </RowGroup>
+      <SheetPhotoRow
+        shift={shift}
+        isShiftOpen={isShiftOpen}
+        photoFileName={photoFileName}
+        commissionCents={figures.commission}
+        onRetake={() => onSelectStep('photo')}
+      />
       <Card>
         <TextField
           multiline
@@ -135,13 +108,8 @@ export function SummaryStep({ draft, onSelectStep, ...props }: SummaryStepProps)
         />
       </Card>
       {isConfirming && (
-        <ConfirmDialog
-          title={t('closeShift.longShift.title')}
-          message={t('closeShift.longShift.message', {
-            time: formatDateTime(shift.clockInAt),
-            hours,
-          })}
-          confirmLabel={t('closeShift.longShift.confirm')}
+        <LongShiftDialog
+          clockInAt={shift.clockInAt}
           onConfirm={() => {
             setIsConfirming(false);
             onSubmit();
