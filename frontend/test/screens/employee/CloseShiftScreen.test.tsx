@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   buildCashMovement,
@@ -92,6 +93,16 @@ describe('figures and count', () => {
     await advanceToPhoto(quantity);
 
     expect(screen.getByText('Enter the number of notes, from 0 to 9999.')).toBeOnTheScreen();
+  });
+
+  it('makes a quantity field multiline on Android, so that a drag on it scrolls', async () => {
+    await renderCloseShift();
+
+    await advanceToCount();
+
+    const field = screen.getByLabelText('Notes of SRD 500');
+    expect(field).toHaveProp('multiline', Platform.OS === 'android');
+    expect(field).toHaveProp('submitBehavior', 'submit');
   });
 
   it('steps back without losing input', async () => {

@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  type TextInputProps,
+} from 'react-native';
 
 import { useReturnKey, type ReturnKeyProps } from '../../../components';
 import { fontFamilies, MIN_TOUCH_TARGET, radii, spacing, useAppTheme } from '../../../theme';
@@ -29,6 +35,8 @@ export function CountInput({
     <TextInput
       {...useReturnKey({ onNext })}
       {...inputProps}
+      // On Android, a centered single-line input consumes the drag that should scroll the list.
+      multiline={Platform.OS === 'android'}
       selectTextOnFocus
       autoComplete="off"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
