@@ -18,7 +18,6 @@ interface AmountFieldProps<TValues extends FieldValues, TOutput>
   /** Omits "SRD" before a number that is not money. */
   hideCurrency?: boolean;
   autoFocus?: boolean;
-  editable?: boolean;
 }
 
 /** Holds the typed text. On blur it is reformatted, so that the user sees how it was read. */

@@ -71,7 +71,7 @@ export function TextInputBox({
         }}
         style={[
           styles.input,
-          { color: inputProps.editable === false ? colors.onSurfaceVariant : colors.onSurface },
+          { color: colors.onSurface },
           inputProps.multiline && styles.multiline,
           style,
         ]}

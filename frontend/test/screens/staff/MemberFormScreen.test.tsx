@@ -92,7 +92,8 @@ it('offers a manager no role choice', async () => {
 it('does not let a manager change a wage', async () => {
   await renderForm('manager', ravi);
 
-  expect(screen.getByLabelText('Hourly wage')).toBeDisabled();
+  expect(screen.getByText('SRD 50.00')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Hourly wage')).not.toBeOnTheScreen();
 });
 
 it('does not let an owner deactivate themselves', async () => {

@@ -82,7 +82,7 @@ export function MemberForm({ member }: { member?: MemberResponse }): ReactNode {
 
   const { onSubmit, isSubmitting, errorMessage } = useSubmit(form, saveMember);
 
-  const wageHelp = t(permissions.canEditWage ? 'staff.form.wageHelp' : 'staff.form.wageLocked');
+  const focusWage = permissions.canEditWage ? () => form.setFocus('wage') : undefined;
   const footer = (
     <>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
@@ -104,7 +104,7 @@ export function MemberForm({ member }: { member?: MemberResponse }): ReactNode {
           icon="account-outline"
           autoCapitalize="words"
           autoFocus={!member}
-          onNext={() => form.setFocus(permissions.canEditEmail ? 'email' : 'wage')}
+          onNext={permissions.canEditEmail ? () => form.setFocus('email') : focusWage}
         />
         {permissions.canEditEmail ? (
           <EmailField
@@ -112,18 +112,25 @@ export function MemberForm({ member }: { member?: MemberResponse }): ReactNode {
             name="email"
             label={t('common.fields.email')}
             helperText={t('staff.form.emailHelp')}
-            onNext={() => form.setFocus('wage')}
+            onNext={focusWage}
           />
         ) : (
           <FigureRow label={t('common.fields.email')} value={member?.email ?? ''} />
         )}
-        <AmountField
-          control={control}
-          name="wage"
-          label={t('common.figures.hourlyWage')}
-          editable={permissions.canEditWage}
-          helperText={member ? wageHelp : undefined}
-        />
+        {member && !permissions.canEditWage ? (
+          <FigureRow
+            label={t('common.figures.hourlyWage')}
+            value={formatAmount(member.hourly_wage_srd, { currency: true })}
+            detail={t('staff.form.wageLocked')}
+          />
+        ) : (
+          <AmountField
+            control={control}
+            name="wage"
+            label={t('common.figures.hourlyWage')}
+            helperText={member && t('staff.form.wageHelp')}
+          />
+        )}
       </Card>
       {permissions.canEditShops && (
         <Card gap={spacing.gutter}>
