@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle, LinkButton, ListRow, RowGroup, showToast } from '../../components';
+import { Button, Card, Column, showToast, Text } from '../../components';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useMe } from '../../hooks/useMe';
+import { spacing } from '../../theme';
 
 export function InviteCheckCard(): ReactNode {
   const { t } = useTranslation();
@@ -18,19 +19,22 @@ export function InviteCheckCard(): ReactNode {
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        leading={<IconCircle icon="email-outline" />}
-        title={t('auth.createBusiness.inviteTitle')}
-        subtitle={t('auth.createBusiness.inviteMessage', { email: me?.email })}
-        action={
-          <LinkButton
-            label={t('auth.createBusiness.checkInvite')}
-            disabled={isFetching}
-            onPress={() => void checkInvite()}
-          />
-        }
+    <Card>
+      <Column gap={spacing.xs}>
+        <Text role="heading" variant="title">
+          {t('auth.createBusiness.inviteTitle')}
+        </Text>
+        <Text color="onSurfaceVariant">
+          {t('auth.createBusiness.inviteMessage', { email: me?.email })}
+        </Text>
+      </Column>
+      <Button
+        variant="outlined"
+        icon="email-outline"
+        label={t('auth.createBusiness.checkInvite')}
+        loading={isFetching}
+        onPress={() => void checkInvite()}
       />
-    </RowGroup>
+    </Card>
   );
 }

@@ -43,13 +43,13 @@ describe('Create Business', () => {
 
   it('says so when there is no invite', async () => {
     await renderApp({ me: newUser });
-    await pressButton('Check');
+    await pressButton('Check for an invite');
     expect(await screen.findByText(en.auth.createBusiness.noInvite)).toBeOnTheScreen();
   });
 
   it('opens the employee tabs when the check finds an invite', async () => {
     const { api } = await renderApp({ me: newUser });
-    const checkButton = await screen.findByRole('button', { name: 'Check' });
+    const checkButton = await screen.findByRole('button', { name: 'Check for an invite' });
     api.setAccount(buildMe('employee', { email: newUser.email }));
     await userEvent.press(checkButton);
     expect(await screen.findByRole('tab', { name: 'History' })).toBeOnTheScreen();
