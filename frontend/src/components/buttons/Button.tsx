@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing, useAppTheme, type ColorRole } from '../../theme';
+import { radii, spacing, useAppTheme, useIsLargeFont, type ColorRole } from '../../theme';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
@@ -11,6 +11,7 @@ export interface ButtonProps {
   onPress(): void;
   variant?: 'filled' | 'outlined' | 'text';
   destructive?: boolean;
+  /** Left out when an enlarged label needs its width. */
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
@@ -18,7 +19,6 @@ export interface ButtonProps {
   loading?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 function getColorRoles({ variant, destructive, disabled }: Partial<ButtonProps>): {
@@ -43,9 +43,9 @@ export function Button({
   loading = false,
   accessibilityLabel = label,
   style,
-  testID,
 }: ButtonProps): ReactNode {
   const { colors } = useAppTheme();
+  const isLargeFont = useIsLargeFont();
   const { background, foreground } = getColorRoles({ variant, destructive, disabled });
   return (
     <Touchable
@@ -53,16 +53,18 @@ export function Button({
       disabled={disabled || loading}
       aria-label={accessibilityLabel}
       aria-busy={loading}
-      testID={testID}
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
-        variant === 'outlined' && { borderWidth: 1, borderColor: colors.outline },
+        variant === 'outlined' && {
+          borderWidth: 1,
+          borderColor: colors[destructive ? 'error' : 'outline'],
+        },
         style,
       ]}
     >
       {loading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {icon && !loading && <Icon name={icon} color={foreground} />}
+      {icon && !loading && !isLargeFont && <Icon name={icon} color={foreground} />}
       <Text variant="title" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

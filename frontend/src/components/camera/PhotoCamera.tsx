@@ -26,6 +26,11 @@ export function PhotoCamera({ access, refusedMessage, onCapture }: PhotoCameraPr
   const [hasMountError, setHasMountError] = useState(false);
 
   if (access.status === 'refused') {
+    const allowAction = { label: t('camera.allow'), onPress: access.requestAccess };
+    const settingsAction = {
+      label: t('common.actions.openSettings'),
+      onPress: access.openSettings,
+    };
     return (
       <CenteredScrollView>
         <EmptyState
@@ -34,16 +39,9 @@ export function PhotoCamera({ access, refusedMessage, onCapture }: PhotoCameraPr
           tone="warning"
           title={t('camera.refusedTitle')}
           message={refusedMessage}
-          action={{
-            variant: 'outlined',
-            icon: 'cog-outline',
-            label: t('common.actions.openSettings'),
-            onPress: access.openSettings,
-          }}
+          action={access.canAskAgain ? allowAction : settingsAction}
         />
-        {access.canAskAgain && (
-          <Button variant="text" label={t('camera.allow')} onPress={access.requestAccess} />
-        )}
+        {access.canAskAgain && <Button variant="text" {...settingsAction} />}
       </CenteredScrollView>
     );
   }

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   value: { maxWidth: '65%' },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  wrappingLabel: { flexGrow: 1, flexShrink: 1 },
-  wrappingValue: { flexShrink: 1 },
+  wrappingLabel: { flexGrow: 1, maxWidth: '100%' },
+  wrappingValue: { maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TONE_COLORS, useAppTheme, type Tone } from '../../theme';
+import { TONE_COLORS, useAppTheme, useIsLargeFont, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,8 +13,11 @@ interface CircleProps {
   size?: keyof typeof DIAMETERS;
 }
 
+/** Decorative. A small circle stands beside text, and is left out when that text is enlarged. */
 function Circle({ tone, size, children }: PropsWithChildren<Required<CircleProps>>): ReactNode {
   const { colors } = useAppTheme();
+  const isLargeFont = useIsLargeFont();
+  if (isLargeFont && size === 'small') return null;
   const backgroundColor = colors[TONE_COLORS[tone].background];
   return (
     <View aria-hidden style={[styles.circle, { width: DIAMETERS[size], backgroundColor }]}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '../../theme';
+import { spacing, useIsLargeFont, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../buttons/Button';
 import type { IconName } from '../display/Icon';
 import { IconCircle } from '../display/IconCircle';
@@ -30,9 +30,10 @@ export function EmptyState({
   compact,
 }: EmptyStateProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeFont = useIsLargeFont();
   return (
     <View style={[styles.container, !compact && styles.spacious]}>
-      <IconCircle icon={icon} tone={tone} size="large" />
+      {!isLargeFont && <IconCircle icon={icon} tone={tone} size="large" />}
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>

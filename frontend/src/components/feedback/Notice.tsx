@@ -44,7 +44,7 @@ export function Notice({
   const { colors } = useAppTheme();
   const { background, foreground } = TONE_COLORS[tone];
   const style = [styles.notice, banner && styles.banner, { backgroundColor: colors[background] }];
-  const isStacked = useIsLargeFont();
+  const isStacked = useIsLargeFont() && !banner;
   const textProps = {
     variant: 'label',
     color: foreground,

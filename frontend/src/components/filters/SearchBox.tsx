@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { fontFamilies, MIN_TOUCH_TARGET, radii, shadows, spacing, useAppTheme } from '../../theme';
+import {
+  fontFamilies,
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  shadows,
+  spacing,
+  useAppTheme,
+} from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../display/Icon';
 
@@ -26,6 +34,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode
         cursorColor={colors.primary}
         value={value}
         onChangeText={onChange}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         style={[styles.input, { color: colors.onSurface }]}

@@ -20,6 +20,9 @@ interface AmountFieldProps<TValues extends FieldValues, TOutput>
   autoFocus?: boolean;
 }
 
+/** The size of body text at 200 %. A larger amount would scroll out of its field. */
+const MAX_FONT_SCALE = 1.5;
+
 /** Holds the typed text. On blur it is reformatted, so that the user sees how it was read. */
 export function AmountField<TValues extends FieldValues, TOutput>({
   control,
@@ -51,10 +54,16 @@ export function AmountField<TValues extends FieldValues, TOutput>({
       errorMessage={fieldState.error?.message}
       inputMode="decimal"
       autoComplete="off"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.input}
       prefix={
         !hideCurrency && (
-          <Text aria-hidden color="onSurfaceVariant" style={styles.currency}>
+          <Text
+            aria-hidden
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.currency}
+          >
             SRD
           </Text>
         )

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radii, spacing, useAppTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, radii, spacing, useAppTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../display/Text';
 import type { SingleChoiceProps } from './OptionList';
@@ -39,6 +39,7 @@ export function SegmentedControl<TValue extends string>({
               align="center"
               numberOfLines={option.label.includes(' ') ? 2 : 1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {option.label}
             </Text>

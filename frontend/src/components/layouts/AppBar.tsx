@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_BAR_FONT_SCALE, spacing, useAppTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { IconButton, type IconButtonProps } from '../buttons/IconButton';
 import { Text } from '../display/Text';
 
@@ -10,27 +10,41 @@ export type AppBarAction = Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 
 
 interface AppBarProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   leadingAction?: AppBarAction;
   actions: AppBarAction[];
 }
 
-export function AppBar({ title, leadingAction, actions, children }: AppBarProps): ReactNode {
+const TEXT_PROPS = {
+  color: 'onAppBar',
+  numberOfLines: 1,
+  // The longest Dutch title still fits between two buttons.
+  maxFontSizeMultiplier: 1.3,
+} as const;
+
+export function AppBar({
+  title,
+  subtitle,
+  leadingAction,
+  actions,
+  children,
+}: AppBarProps): ReactNode {
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.appBar }}>
       <View style={styles.bar}>
         {leadingAction && <IconButton {...leadingAction} color="onAppBar" />}
-        <Text
-          role="heading"
-          variant="heading"
-          color="onAppBar"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={[styles.title, !leadingAction && styles.indented]}
-        >
-          {title}
-        </Text>
+        <View style={[styles.titles, !leadingAction && styles.indented]}>
+          <Text {...TEXT_PROPS} role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text {...TEXT_PROPS} variant="caption">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
         {actions.map((action) => (
           <IconButton key={action.label} {...action} color="onAppBar" />
         ))}
@@ -42,7 +56,8 @@ export function AppBar({ title, leadingAction, actions, children }: AppBarProps)
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  title: { flex: 1, fontSize: 21, marginLeft: spacing.xs },
+  titles: { flex: 1, marginLeft: spacing.xs, paddingVertical: spacing.xs },
+  title: { fontSize: 21 },
   indented: { marginLeft: spacing.gap },
   extension: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
 });

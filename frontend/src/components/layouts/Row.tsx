@@ -7,13 +7,19 @@ interface StackProps extends PropsWithChildren {
   gap?: number;
 }
 
+interface RowProps extends StackProps {
+  align?: 'center' | 'flex-start';
+  /** Moves a child that does not fit to the next line. */
+  wrap?: boolean;
+}
+
 /** Spreads its children over one line. Wrap the one that may shrink in `<Column fill>`. */
-export function Row({
-  gap = spacing.gap,
-  align = 'center',
-  children,
-}: StackProps & { align?: 'center' | 'flex-start' }): ReactNode {
-  return <View style={[styles.row, { gap, alignItems: align }]}>{children}</View>;
+export function Row({ gap = spacing.gap, align = 'center', wrap, children }: RowProps): ReactNode {
+  return (
+    <View style={[styles.row, { columnGap: gap, alignItems: align }, wrap && styles.wrap]}>
+      {children}
+    </View>
+  );
 }
 
 export function Column({ gap = 0, fill, children }: StackProps & { fill?: boolean }): ReactNode {
@@ -22,5 +28,6 @@ export function Column({ gap = 0, fill, children }: StackProps & { fill?: boolea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap', rowGap: spacing.xs },
   fill: { flex: 1 },
 });

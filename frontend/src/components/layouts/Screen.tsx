@@ -16,10 +16,9 @@ export const ScreenBannerContext = createContext<ReactNode>(null);
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   /** The icon of the leading button. A tab screen has the account button instead. */
   leading?: 'back' | 'close';
-  /** Replaces `navigation.goBack()` on the leading button. */
-  onBack?(): void;
   actions?: AppBarAction[];
   /** Fixed content inside the app bar, below the title. */
   appBarContent?: ReactNode;
@@ -35,8 +34,8 @@ interface ScreenProps extends PropsWithChildren {
 
 export function Screen({
   title,
+  subtitle,
   leading = 'back',
-  onBack,
   actions = [],
   appBarContent,
   hero,
@@ -59,7 +58,7 @@ export function Screen({
   const backAction: AppBarAction = {
     icon: leading === 'back' ? 'arrow-left' : 'close',
     label: t(`common.actions.${leading}`),
-    onPress: onBack ?? (() => navigation.goBack()),
+    onPress: () => navigation.goBack(),
   };
   const accountAction: AppBarAction = {
     icon: 'account-circle-outline',
@@ -76,6 +75,7 @@ export function Screen({
     >
       <AppBar
         title={title}
+        subtitle={subtitle}
         leadingAction={isTabScreen ? undefined : backAction}
         actions={isTabScreen ? [...actions, accountAction] : actions}
       >

@@ -88,7 +88,11 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {chevron && <Icon name="chevron-right" />}
+      {chevron && (
+        <View style={isStacked && styles.stackedChevron}>
+          <Icon name="chevron-right" />
+        </View>
+      )}
     </>
   );
 
@@ -128,6 +132,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '64%' },
   stackedFigures: { alignItems: 'flex-start' },
+  stackedChevron: { marginHorizontal: -10 },
   stackedAction: { alignItems: 'flex-end', padding: spacing.gutter, paddingTop: spacing.xs },
   action: { justifyContent: 'center', maxWidth: '45%', paddingRight: spacing.gutter },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { radii, useAppTheme } from '../../theme';
+import { radii, useAppTheme, useIsLargeFont } from '../../theme';
 import { Icon } from '../display/Icon';
 import { ListRow } from './ListRow';
 
@@ -20,6 +20,7 @@ interface PhotoRowProps {
 export function PhotoRow({ title, subtitle, source, action, onPress }: PhotoRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isLargeFont = useIsLargeFont();
   return (
     <ListRow
       title={title}
@@ -29,10 +30,13 @@ export function PhotoRow({ title, subtitle, source, action, onPress }: PhotoRowP
           source={source}
           accessibilityLabel=""
           testID="photo-thumbnail"
-          style={[styles.thumbnail, { backgroundColor: colors.surfaceVariant }]}
+          style={[
+            styles.thumbnail,
+            { width: isLargeFont ? 40 : 56, backgroundColor: colors.surfaceVariant },
+          ]}
         />
       }
-      trailing={!action && <Icon name="arrow-expand" />}
+      trailing={!action && !isLargeFont && <Icon name="arrow-expand" />}
       action={action}
       onPress={onPress}
     />
@@ -40,5 +44,5 @@ export function PhotoRow({ title, subtitle, source, action, onPress }: PhotoRowP
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 56, height: 56, borderRadius: radii.control },
+  thumbnail: { height: 56, borderRadius: radii.control },
 });

@@ -53,11 +53,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.gap,
+    flexWrap: 'wrap',
+    columnGap: spacing.gap,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   collapsible: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',

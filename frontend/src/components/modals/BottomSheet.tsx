@@ -73,7 +73,9 @@ export function BottomSheet({ title, footer, onDismiss, children }: BottomSheetP
             {children}
           </View>
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { borderTopColor: colors.outlineVariant }]}>{footer}</View>
+        )}
       </Animated.View>
     </Overlay>
   );
@@ -90,5 +92,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   closeButton: { marginVertical: -spacing.gap, marginRight: -spacing.gap },
-  footer: { gap: spacing.gap, paddingHorizontal: 20 },
+  footer: { gap: spacing.gap, paddingTop: spacing.gap, paddingHorizontal: 20, borderTopWidth: 1 },
 });

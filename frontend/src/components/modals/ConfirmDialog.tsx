@@ -43,7 +43,7 @@ export function ConfirmDialog({
       <View
         role="alertdialog"
         aria-label={title}
-        style={[styles.dialog, { backgroundColor: colors.surface, maxHeight: height * 0.85 }]}
+        style={[styles.dialog, { backgroundColor: colors.surface, maxHeight: height * 0.9 }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
@@ -51,28 +51,28 @@ export function ConfirmDialog({
           </Text>
           <Text color="onSurfaceVariant">{message}</Text>
           {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-          <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              destructive={destructive}
-              loading={loading}
-              onPress={onConfirm}
-            />
-            <Button
-              variant="outlined"
-              label={cancelLabel ?? t('common.actions.cancel')}
-              onPress={onDismiss}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            label={confirmLabel}
+            destructive={destructive}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          <Button
+            variant="outlined"
+            label={cancelLabel ?? t('common.actions.cancel')}
+            onPress={onDismiss}
+          />
+        </View>
       </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { paddingHorizontal: spacing.lg },
-  dialog: { borderRadius: radii.sheet },
-  content: { gap: spacing.gap, padding: spacing.lg },
-  buttons: { gap: spacing.sm, marginTop: spacing.sm },
+  overlay: { paddingHorizontal: spacing.gutter },
+  dialog: { borderRadius: radii.sheet, overflow: 'hidden' },
+  content: { gap: spacing.gap, padding: spacing.lg, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.gap },
 });

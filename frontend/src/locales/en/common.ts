@@ -118,7 +118,7 @@ export const common = {
     loading: 'Loading',
     errorTitle: 'This could not be loaded',
     offlineTitle: 'Connect to load this',
-    offlineMessage: 'Loading starts as soon as you are back online.',
+    offlineMessage: 'It loads when you are back online.',
     refreshFailed: 'Could not refresh. You see the last saved figures.',
   },
   discardChanges: {

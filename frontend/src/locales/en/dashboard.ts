@@ -2,7 +2,7 @@ export const dashboard = {
   commissionInShops_zero: 'Commission',
   commissionInShops_one: 'Commission in 1 shop',
   commissionInShops_other: 'Commission in {{count}} shops',
-  atWork: '{{count}} at work now',
+  atWork: '{{count}}\u00a0at work now',
   offlineTitle: 'Connect to load your shops',
   outdated: 'These figures are not today’s. They update as soon as the server can be reached.',
   shops: 'Shops',
@@ -22,7 +22,7 @@ export const dashboard = {
   },
   myShift: {
     title: 'My shift',
-    clockIn: 'Behind the till yourself? Clock in here.',
+    clockIn: 'Working too? Clock in here.',
   },
   firstShop: {
     title: 'Add your first shop',

@@ -8,7 +8,7 @@ export const expenses = {
   queuedOnly: 'These are only the expenses on this phone. The others could not be loaded.',
   receipt: 'Receipt photo',
   paidFromTill: 'Paid from the till',
-  fromTill: 'From the till',
+  fromTill: 'From\u00a0the\u00a0till',
   form: {
     addTitle: 'New expense',
     editTitle: 'Edit expense',

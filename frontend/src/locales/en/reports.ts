@@ -1,6 +1,5 @@
 export const reports = {
   offlineTitle: 'Connect to load reports',
-  offlineMessage: 'They load as soon as you are back online.',
   previous: {
     day: 'Previous day',
     week: 'Previous week',
@@ -37,7 +36,7 @@ export const reports = {
     openShifts_one: '1 shift is still open. Its hours are not included yet.',
     openShifts_other: '{{count}} shifts are still open. Their hours are not included yet.',
     sundayHours: 'On Sundays',
-    overtimeHours: 'Above 8.5 a day',
+    overtimeHours: 'Above 8.5 h',
     differencePerDay: 'Difference per day',
     shortDays_one: 'Short on {{shortDayCount}} of {{count}} day',
     shortDays_other: 'Short on {{shortDayCount}} of {{count}} days',

@@ -13,7 +13,7 @@ export const review = {
       'Cash differences, forgotten clock-outs, cash taken from the till and correction requests show up here.',
   },
   offlineTitle: 'Connect to see what needs a look',
-  ownItem: 'Waits for the owner or another manager',
+  ownItem: 'Waiting for the owner or another manager',
   confirmMovement: 'To confirm: {{type}}',
   short: '{{amount}} short',
   over: '{{amount}} over',

@@ -27,10 +27,10 @@ export const sync = {
   uploading: 'Sending photo, {{percentage}}%',
   attempts_one: 'Tried once.',
   attempts_other: 'Tried {{count}} times.',
-  waitingForClockIn: 'Waits until the clock-in of this shift has been sent.',
+  waitingForClockIn: 'Waiting until the clock-in of this shift has been sent.',
   waitingForConnection: 'No connection to the server yet.',
   waitingForServer: 'The server cannot take it right now.',
-  waitingForTurn: 'Waits for the items above.',
+  waitingForTurn: 'Waiting for the items above.',
   sentAfterForceClose:
     'It is sent by itself once an owner or manager has force-closed the open shift.',
   shareAsText: 'Share as text',

@@ -4,7 +4,7 @@ export const dashboard: typeof english = {
   commissionInShops_zero: 'Commissie',
   commissionInShops_one: 'Commissie in 1 winkel',
   commissionInShops_other: 'Commissie in {{count}} winkels',
-  atWork: '{{count}} aan het werk',
+  atWork: '{{count}}\u00a0aan het werk',
   offlineTitle: 'Maak verbinding met internet om uw winkels te laden',
   outdated:
     'Dit zijn niet de cijfers van vandaag. Ze worden bijgewerkt zodra de server bereikbaar is.',

@@ -10,7 +10,7 @@ export const expenses: typeof english = {
   queuedOnly: 'Dit zijn alleen de uitgaven op deze telefoon. De rest kon niet worden geladen.',
   receipt: 'Foto van de bon',
   paidFromTill: 'Uit de kas betaald',
-  fromTill: 'Uit de kas',
+  fromTill: 'Uit\u00a0de\u00a0kas',
   form: {
     addTitle: 'Nieuwe uitgave',
     editTitle: 'Uitgave wijzigen',

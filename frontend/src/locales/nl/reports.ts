@@ -2,7 +2,6 @@ import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
   offlineTitle: 'Maak verbinding met internet om rapporten te laden',
-  offlineMessage: 'Het laden begint zodra u weer online bent.',
   previous: {
     day: 'Vorige dag',
     week: 'Vorige week',

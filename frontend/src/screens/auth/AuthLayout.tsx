@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenScrollView, Text } from '../../components';
-import { spacing, useAppTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, spacing, useAppTheme } from '../../theme';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 /** Keeps the button below the focused field above the keyboard. */
@@ -21,7 +21,7 @@ export function AuthLayout({
       <Text variant="display" color="onAppBar" align="center">
         Kasklaar
       </Text>
-      <Text color="onAppBar" align="center">
+      <Text color="onAppBar" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {tagline}
       </Text>
     </View>

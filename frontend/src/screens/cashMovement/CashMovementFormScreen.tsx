@@ -27,6 +27,7 @@ import { serializeDecimal } from '../../domain/money';
 import { getIsoDate, getToday } from '../../domain/periods';
 import { useEnqueueCashMovement } from '../../hooks/useEnqueue';
 import { useSession } from '../../hooks/useMe';
+import { useOpenShift } from '../../hooks/useOpenShift';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { MOVEMENT_ICONS } from '../admin/cashBook/movementIcons';
@@ -47,6 +48,7 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
   const { shopId, isStartingCash, takingsCountedAt } = route.params;
   const { t } = useTranslation();
   const { role, shops } = useSession();
+  const openShift = useOpenShift();
   const enqueueMovement = useEnqueueCashMovement();
   const [clientId] = useState(randomUUID);
   const isEmployee = role === 'employee';
@@ -85,12 +87,8 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
   return (
     <Screen
       title={t(isStartingCash ? 'cashBook.addStartingCash' : 'cashBook.record')}
+      subtitle={shops.find(({ id }) => id === shopId)?.name ?? openShift?.shopName}
       leading="close"
-      appBarContent={
-        <Text color="onAppBar" numberOfLines={1}>
-          {shops.find(({ id }) => id === shopId)?.name}
-        </Text>
-      }
       footer={
         <>
           {errorMessage && <Notice tone="error" message={errorMessage} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components';
+import { FigureRow, Notice } from '../../components';
 import { getAdjustedValue } from '../../domain/adjustments';
 import { parseDecimal } from '../../domain/money';
 import { calculateLaborCost, isWithinTolerance } from '../../domain/shiftTotals';
@@ -29,19 +29,21 @@ export function AdjustmentPreview({ shift, type, change }: AdjustmentPreviewProp
   const { formatAmount } = useFormat();
   const { formatValue } = useAdjustmentFormat();
   const result = getAdjustedValue(shift, type) + change;
-  const labelLines = [t(`shifts.adjustmentForm.results.${type}`)];
-  const valueLines = [formatValue(type, result)];
-  if (type === 'hours' && result >= 0) {
-    const laborCostCents = calculateLaborCost(result, parseDecimal(shift.wage_at_shift_srd));
-    labelLines.push(t('common.figures.laborCost'));
-    valueLines.push(formatAmount(laborCostCents, { currency: true }));
-  }
+  const wageCents = parseDecimal(shift.wage_at_shift_srd);
   return (
-    <Notice
-      tone={getResultTone(shift, type, result)}
-      icon="equal"
-      message={labelLines.join('\n')}
-      value={valueLines.join('\n')}
-    />
+    <>
+      <Notice
+        tone={getResultTone(shift, type, result)}
+        icon="equal"
+        message={t(`shifts.adjustmentForm.results.${type}`)}
+        value={formatValue(type, result)}
+      />
+      {type === 'hours' && result >= 0 && (
+        <FigureRow
+          label={t('common.figures.laborCost')}
+          value={formatAmount(calculateLaborCost(result, wageCents), { currency: true })}
+        />
+      )}
+    </>
   );
 }

@@ -58,10 +58,8 @@ export function CorrectionRequestCard({
 
   return (
     <Card gap={spacing.sm} testID="correction-request">
-      <Row>
-        <Column fill>
-          <Text variant="overline">{t('shifts.corrections.title')}</Text>
-        </Column>
+      <Row wrap>
+        <Text variant="overline">{t('shifts.corrections.title')}</Text>
         <StatusBadge
           {...STATUS_BADGES[status]}
           label={t(`shifts.corrections.statuses.${status}`)}

@@ -27,39 +27,37 @@ async function renderSheet(
   api.respond('getCashBook', buildPage([...laterEntries, buildMovementEntry(movement)]));
   api.respond('confirmCashMovement', movement);
   api.respond('voidCashMovement', movement);
-  const onResolved = jest.fn();
+  const onDismiss = jest.fn();
   const phone = await renderScreen(
-    () => (
-      <CashMovementSheet movementId={movement.id} onResolved={onResolved} onDismiss={jest.fn()} />
-    ),
+    () => <CashMovementSheet movementId={movement.id} onDismiss={onDismiss} />,
     { api, me: buildMe(role) },
   );
   await screen.findByText('Recorded by');
-  return { ...phone, onResolved };
+  return { ...phone, onDismiss };
 }
 
 describe('CashMovementSheet', () => {
   it('confirms an unconfirmed movement', async () => {
-    const { api, onResolved } = await renderSheet({ needs_confirmation: true });
+    const { api, onDismiss } = await renderSheet({ needs_confirmation: true });
     await pressButton('Confirm');
-    await waitFor(() => expect(onResolved).toHaveBeenCalledTimes(1));
+    await waitFor(() => expect(onDismiss).toHaveBeenCalledTimes(1));
     expect(api.getRequests('confirmCashMovement')).toHaveLength(1);
   });
 
   it('shows the cause when confirming fails', async () => {
-    const { api, onResolved } = await renderSheet({ needs_confirmation: true });
+    const { api, onDismiss } = await renderSheet({ needs_confirmation: true });
     api.failNext('confirmCashMovement', 'network_error');
     await pressButton('Confirm');
     expect(await screen.findByText(/No connection to the server/)).toBeVisible();
-    expect(onResolved).not.toHaveBeenCalled();
+    expect(onDismiss).not.toHaveBeenCalled();
   });
 
   it('voids with a reason', async () => {
-    const { api, onResolved } = await renderSheet({});
+    const { api, onDismiss } = await renderSheet({});
     await pressButton('Void');
     await fillField('Reason', 'Typed twice');
     await pressButton('Void');
-    await waitFor(() => expect(onResolved).toHaveBeenCalledTimes(1));
+    await waitFor(() => expect(onDismiss).toHaveBeenCalledTimes(1));
     expect(api.getRequests('voidCashMovement')[0].body).toEqual({ reason: 'Typed twice' });
   });
 

@@ -74,7 +74,7 @@ it('shows all clear after the last movement is confirmed', async () => {
 
 it('tells a manager who resolves their own item', async () => {
   await renderQueue([buildReviewItem({ member_id: MEMBER_ID })], 'manager');
-  expect(await screen.findByText(/Waits for the owner or another manager/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Waiting for the owner or another manager/)).toBeOnTheScreen();
 });
 
 it('adds an item on a live event', async () => {

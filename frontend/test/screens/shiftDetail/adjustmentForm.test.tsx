@@ -37,7 +37,8 @@ describe('adjustment', () => {
     await openAdjustmentForm();
     await selectOption('Hours');
     await fillField('Hours', '-0.5');
-    expect(screen.getByText('7.50 h SRD 375.00')).toBeOnTheScreen();
+    expect(screen.getByText('7.50 h')).toBeOnTheScreen();
+    expect(screen.getByText('SRD 375.00')).toBeOnTheScreen();
   });
 
   it('sends money that is in the till', async () => {

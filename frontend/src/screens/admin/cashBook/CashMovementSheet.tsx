@@ -2,30 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BottomSheet,
-  Button,
-  QueryState,
-  ReasonSheet,
-  showToast,
-  Skeleton,
-} from '../../../components';
+import { BottomSheet, QueryState, ReasonSheet, showToast, Skeleton } from '../../../components';
 import { useCashMovement, useVoidCashMovement } from '../../../hooks/useCashMovements';
 import { CashMovementDetails } from './CashMovementDetails';
 
 interface CashMovementSheetProps {
   movementId: string;
-  /** Called instead of `onDismiss` after a confirm or a void. */
-  onResolved?(): void;
   onDismiss(): void;
 }
 
 /** Open while mounted. For owners and managers. */
-export function CashMovementSheet({
-  movementId,
-  onDismiss,
-  onResolved = onDismiss,
-}: CashMovementSheetProps): ReactNode {
+export function CashMovementSheet({ movementId, onDismiss }: CashMovementSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useCashMovement(movementId);
@@ -35,12 +22,12 @@ export function CashMovementSheet({
   async function handleVoid(reason: string): Promise<void> {
     await voidMovement.mutateAsync({ path: { movement_id: movementId }, body: { reason } });
     showToast(t('cashBook.movement.voided'));
-    onResolved();
+    onDismiss();
   }
 
   function handleConfirmed(): void {
     showToast(t('cashBook.movement.confirmed'));
-    onResolved();
+    onDismiss();
   }
 
   function openExpense(expenseId: string): void {
@@ -66,7 +53,6 @@ export function CashMovementSheet({
           ? t(`common.movementTypes.${query.data.movement_type}`)
           : t('cashBook.movement.title')
       }
-      footer={<Button variant="text" label={t('common.actions.close')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
       <QueryState query={query} skeleton={<Skeleton count={3} />}>

@@ -15,7 +15,7 @@ export function LiveIndicator({ updatedAt }: { updatedAt: number }): ReactNode {
   return (
     <View accessible style={styles.indicator}>
       {isLive && <Icon name="circle" size={10} color="success" />}
-      <Text variant="overline" align="right" style={styles.label}>
+      <Text variant="overline" style={styles.label}>
         {isLive
           ? t('dashboard.live')
           : t('dashboard.updatedAt', { time: formatDateTime(updatedAt) })}
@@ -25,6 +25,6 @@ export function LiveIndicator({ updatedAt }: { updatedAt: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '72%' },
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

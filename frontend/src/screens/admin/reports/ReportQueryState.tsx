@@ -20,7 +20,7 @@ export function ReportQueryState<TData>({
       <EmptyState
         icon="cloud-off-outline"
         title={t('reports.offlineTitle')}
-        message={t('reports.offlineMessage')}
+        message={t('common.states.offlineMessage')}
         onRetry={() => void query.refetch()}
       />
     );

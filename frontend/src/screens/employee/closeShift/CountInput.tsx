@@ -23,7 +23,6 @@ export function CountInput({
   width,
   isInvalid,
   onNext,
-  onBlur,
   ...inputProps
 }: CountInputProps): ReactNode {
   const { colors, dark } = useAppTheme();
@@ -44,10 +43,7 @@ export function CountInput({
       cursorColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
       onFocus={() => setIsFocused(true)}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      onBlur={() => setIsFocused(false)}
       style={[
         styles.input,
         {

@@ -35,7 +35,7 @@ export function CountRow({ label, amountCents, errorMessage, children }: CountRo
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, paddingHorizontal: spacing.gap, paddingVertical: 6 },
+  container: { gap: spacing.xs, paddingHorizontal: spacing.gap, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   label: { minWidth: 56 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

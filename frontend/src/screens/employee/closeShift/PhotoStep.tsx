@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, PhotoCamera, Text } from '../../../components';
 import { useCameraAccess } from '../../../hooks/useCameraAccess';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { StepScreen } from './StepScreen';
 
 interface PhotoStepProps {
@@ -18,7 +19,7 @@ export function PhotoStep({ onCapture, onKeepPhoto }: PhotoStepProps): ReactNode
     <Button variant="outlined" label={t('closeShift.photo.keep')} onPress={onKeepPhoto} />
   ) : (
     <>
-      <Text variant="caption" align="center">
+      <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t(access.status === 'refused' ? 'closeShift.photo.refusedHint' : 'closeShift.photo.hint')}
       </Text>
       <Button disabled label={t('common.actions.submit')} onPress={() => undefined} />

@@ -5,7 +5,7 @@ import { Card, Column, Icon, KeyFigure, Row, Text } from '../../../components';
 import type { IsoDate } from '../../../domain/periods';
 import { useFormat } from '../../../hooks/useFormat';
 import type { PeriodTotal } from '../../../hooks/useOwnHours';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeFont } from '../../../theme';
 
 interface MonthCardProps {
   date: IsoDate;
@@ -16,6 +16,8 @@ interface MonthCardProps {
 export function MonthCard({ date, total, onPress }: MonthCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
+  const isLargeFont = useIsLargeFont();
+  const shiftCount = t('employee.hours.shiftCount', { count: total.shiftCount });
   return (
     <Card tone="brand" onPress={onPress}>
       <Row gap={spacing.xs}>
@@ -25,9 +27,10 @@ export function MonthCard({ date, total, onPress }: MonthCardProps): ReactNode {
             color="onAppBar"
             label={formatDate(date, 'monthYear')}
             value={t('employee.hours.total', { hours: formatAmount(total.hoursHundredths) })}
+            caption={isLargeFont ? shiftCount : undefined}
           />
         </Column>
-        <Text color="onAppBar">{t('employee.hours.shiftCount', { count: total.shiftCount })}</Text>
+        {!isLargeFont && <Text color="onAppBar">{shiftCount}</Text>}
         <Icon name="chevron-right" color="onAppBar" />
       </Row>
     </Card>
