@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useIsLargeFont, type ColorRole } from '../../theme';
 import { Text } from './Text';
 
+/** The longest Dutch label is one word, which fits a card on a 360 dp screen up to this scale. */
+const MAX_LABEL_FONT_SCALE = 1.85;
+
 interface FigureRowProps {
   label: string;
   value: string;
@@ -32,6 +35,7 @@ export function FigureRow({
         <Text
           bold={bold}
           color={bold ? 'onSurface' : 'onSurfaceVariant'}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={isLargeFont ? styles.wrappingLabel : styles.label}
         >
           {label}
