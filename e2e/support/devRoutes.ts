@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { TokenResponse } from '../../frontend/src/services/api/generated';
 import { BASE_URL } from './settings';
 
-export type Mail = { recipient: string; subject: string; text: string; html: string };
+type Mail = { recipient: string; subject: string; text: string; html: string };
 
 /** A refused request throws an error whose message holds the response body. */
 export function createHttpClient(): AxiosInstance {
@@ -27,7 +27,7 @@ export function createEmail(): string {
 }
 
 /** Oldest first. */
-export async function listMails(recipient: string): Promise<Mail[]> {
+async function listMails(recipient: string): Promise<Mail[]> {
   return (await httpClient.get<Mail[]>('/dev/mails', { params: { recipient } })).data;
 }
 

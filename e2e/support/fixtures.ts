@@ -10,7 +10,9 @@ import type { TFunction } from 'i18next';
 import type { Language } from '../../frontend/src/domain/language';
 import { i18n } from '../../frontend/src/locales/i18n';
 import { ApiUser } from './ApiUser';
+import { emulateFontScale } from './fontScale';
 import { BASE_URL } from './settings';
+import { waitUntilDayHasTimeLeft } from './time';
 
 const LOCALES: Record<Language, string> = { en: 'en-US', nl: 'nl-NL' };
 
@@ -24,8 +26,11 @@ export type AppOptions = Pick<BrowserContextOptions, 'colorScheme' | 'viewport' 
   beforeLoad?: (page: Page) => Promise<unknown>;
 };
 
-type Fixtures = {
-  language: Language;
+export type PhoneSettings = { language: Language; fontScale: number };
+
+type Fixtures = PhoneSettings & {
+  /** Keeps a test within one day in Suriname. */
+  singleDay: void;
   /** Translates a key into the test's language. */
   t: TFunction;
   /** Each call is another phone. Without `user` the app is signed out. */
@@ -49,9 +54,17 @@ function createStorageState(user: ApiUser): BrowserContextOptions['storageState'
 export const test = base.extend<Fixtures>({
   language: ['en', { option: true }],
 
+  fontScale: [1, { option: true }],
+
+  singleDay: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide, { timeout }) => provide(await waitUntilDayHasTimeLeft(timeout)),
+    { auto: true, timeout: 0 },
+  ],
+
   t: ({ language }, provide) => provide(i18n.getFixedT(language)),
 
-  openApp: async ({ browser, language: defaultLanguage }, provide) => {
+  openApp: async ({ browser, language: defaultLanguage, fontScale }, provide) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
@@ -66,6 +79,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      if (fontScale !== 1) await emulateFontScale(page, fontScale);
       await beforeLoad?.(page);
       await page.goto('/');
       return page;

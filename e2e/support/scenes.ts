@@ -32,11 +32,14 @@ export const scene = test.extend<{
   /** Writes screenshots/<variant>/<name>.png for each color scheme and viewport. */
   capture: (page: Page, name: string, options?: CaptureOptions) => Promise<void>;
 }>({
-  capture: ({ language }, provide) =>
+  // eslint-disable-next-line no-empty-pattern
+  capture: ({}, provide, { project }) =>
     provide(async (page, name, { isScrolledToEnd = false } = {}) => {
       // A phone has no pointer, so no control may show its hover color.
       await page.mouse.move(0, 0);
-      for (const variant of SELECTED_VARIANTS.filter((item) => item.language === language)) {
+      for (const variant of SELECTED_VARIANTS.filter(
+        (item) => item.project.name === project.name,
+      )) {
         await page.setViewportSize(variant.viewport);
         await page.emulateMedia({ colorScheme: variant.colorScheme });
         await page.waitForTimeout(ANIMATION_DURATION_MS);

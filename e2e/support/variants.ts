@@ -2,16 +2,26 @@ import { LANGUAGES } from '../../frontend/src/domain/language';
 import { exitWithError } from '../../scripts/environment';
 import { VIEWPORTS } from './settings';
 
-const ALL_VARIANTS = LANGUAGES.flatMap((language) =>
+const DEFAULT_FONT_VARIANTS = LANGUAGES.flatMap((language) =>
   (['light', 'dark'] as const).flatMap((colorScheme) =>
     Object.values(VIEWPORTS).map((viewport) => ({
       name: `${language}-${colorScheme}-${viewport.width}x${viewport.height}`,
-      language,
+      project: { name: language, use: { language, fontScale: 1 } },
       colorScheme,
       viewport,
     })),
   ),
 );
+
+/** The longest texts at the largest font size on the smallest phone. */
+const LARGE_FONT_VARIANT = {
+  name: 'nl-large-font',
+  project: { name: 'nl-large-font', use: { language: 'nl', fontScale: 2 } },
+  colorScheme: 'light',
+  viewport: VIEWPORTS.small,
+} as const;
+
+const ALL_VARIANTS = [...DEFAULT_FONT_VARIANTS, LARGE_FONT_VARIANT];
 
 const selectedNames = process.env.SCREENSHOT_VARIANT?.split(',');
 const allNames = ALL_VARIANTS.map(({ name }) => name);
@@ -23,4 +33,7 @@ export const SELECTED_VARIANTS = ALL_VARIANTS.filter(
   ({ name }) => selectedNames?.includes(name) ?? true,
 );
 
-export const SELECTED_LANGUAGES = [...new Set(SELECTED_VARIANTS.map(({ language }) => language))];
+/** The variants of one project share a page, because they differ only in size and color scheme. */
+export const SELECTED_PROJECTS = [
+  ...new Map(SELECTED_VARIANTS.map(({ project }) => [project.name, project])).values(),
+];
