@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -17,6 +17,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { usePreferences } from '../../contexts/PreferencesContext';
 import { useRequestCode } from '../../hooks/useSignIn';
 import type { RootScreenProps } from '../../navigation/types';
+import { loadPendingEmail } from '../../services/auth/pendingSignIn';
 import { AuthLayout } from './AuthLayout';
 import { LanguageSwitch } from './LanguageSwitch';
 
@@ -32,6 +33,10 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
     await requestCode.mutateAsync({ body: { email, language } });
     navigation.navigate('VerifyCode', { email });
   });
+
+  useEffect(() => {
+    void loadPendingEmail().then((email) => email && navigation.navigate('VerifyCode', { email }));
+  }, [navigation]);
 
   return (
     <AuthLayout tagline={t('auth.tagline')}>

@@ -1,5 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState, Notice, showToast } from '../../components';
@@ -9,6 +9,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorCode } from '../../services/api';
+import { deletePendingSignIn } from '../../services/auth/pendingSignIn';
 import { AuthLayout } from './AuthLayout';
 import { CodeInput } from './CodeInput';
 
@@ -20,6 +21,8 @@ export function VerifyCodeScreen({ navigation, route }: RootScreenProps<'VerifyC
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode();
   const [code, setCode] = useState('');
+
+  useEffect(() => navigation.addListener('beforeRemove', deletePendingSignIn), [navigation]);
 
   const error = verifyCode.error ?? requestCode.error;
   const isCodeWrong = verifyCode.isError && getErrorCode(verifyCode.error) === 'invalid_code';

@@ -10,6 +10,7 @@ import {
   pressButton,
   VALID_CODE,
 } from '../../support';
+import type { Phone } from '../../support/phone';
 import { renderApp } from '../../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -65,6 +66,41 @@ describe('requesting a code', () => {
     await renderApp({ me: null });
     await pressButton('Nederlands');
     expect(await screen.findByRole('button', { name: 'Code versturen' })).toBeOnTheScreen();
+  });
+});
+
+describe('starting the app again before the code is entered', () => {
+  async function requestCodeOnNewPhone(): Promise<Phone> {
+    const phone = await renderApp({ me: null });
+    await requestCode();
+    await screen.findByLabelText('Sign-in code');
+    return phone;
+  }
+
+  async function restartApp(phone: Phone): Promise<void> {
+    screen.unmount();
+    await renderApp({ phone });
+  }
+
+  it('returns to the code of the same address', async () => {
+    await restartApp(await requestCodeOnNewPhone());
+    expect(await screen.findByText(`Enter the code sent to ${employee.email}`)).toBeOnTheScreen();
+  });
+
+  it('asks for the address once the code has expired', async () => {
+    const phone = await requestCodeOnNewPhone();
+    jest.setSystemTime(Date.now() + 10 * 60_000);
+    await restartApp(phone);
+    await screen.findByText('Send code');
+    expect(screen.queryByLabelText('Sign-in code')).toBeNull();
+  });
+
+  it('asks for the address after the user went back to change it', async () => {
+    const phone = await requestCodeOnNewPhone();
+    await pressButton('Change e-mail address');
+    await restartApp(phone);
+    await screen.findByText('Send code');
+    expect(screen.queryByLabelText('Sign-in code')).toBeNull();
   });
 });
 
