@@ -52,6 +52,13 @@ class Shift(Record):
             postgresql_where=text("review_reason IS NOT NULL"),
         ),
         Index(
+            "ix_shifts_discrepancy",
+            "business_id",
+            "clock_in_at",
+            "id",
+            postgresql_where=text("has_discrepancy"),
+        ),
+        Index(
             "ix_shifts_uncounted",
             "shop_id",
             "clock_out_at",

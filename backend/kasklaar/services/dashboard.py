@@ -61,12 +61,7 @@ def _select_shop_states(role: Role) -> RowSelect:
         select(
             Shift.shop_id, func.count().label("shift_count"), newest_first_ids[1].label("latest_id")
         )
-        # The condition on review_reason selects the partial index.
-        .where(
-            get_scope_condition(role, Shift),
-            Shift.review_reason.is_not(None),
-            Shift.has_discrepancy,
-        )
+        .where(get_scope_condition(role, Shift), Shift.has_discrepancy)
         .group_by(Shift.shop_id)
         .subquery()
     )

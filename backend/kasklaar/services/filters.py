@@ -18,6 +18,8 @@ from kasklaar.services.scope import Caller, ScopedRecord, get_scope_condition
 
 # A shift counts toward the day of its clock-in.
 TIME_COLUMNS = {Shift: Shift.clock_in_at, CashMovement: CashMovement.occurred_at}
+# These values are written into the SQL, because a rare one needs another plan than a common one.
+LITERAL_FILTERS = {"status", "has_discrepancy", "review_reason"}
 
 
 class FilterShape(NamedTuple):
@@ -65,8 +67,7 @@ def _build_filter(model: type[ScopedRecord], name: str) -> ColumnElement[bool]:
             return TIME_COLUMNS[model] >= bindparam("start_time")
         case "end_date":
             return TIME_COLUMNS[model] < bindparam("end_time")
-    # A status is written into the SQL, because a rare one needs another plan than a common one.
     is_equal: ColumnElement[bool] = getattr(model, name) == bindparam(
-        name, literal_execute=name == "status"
+        name, literal_execute=name in LITERAL_FILTERS
     )
     return is_equal
