@@ -33,7 +33,7 @@ async def execute_statement(
 
 
 async def fetch_rows(
-    session: AsyncSession, statement: RowSelect, parameters: Parameters
+    session: AsyncSession, statement: Executable, parameters: Parameters
 ) -> list[Row]:
     result = await execute_statement(session, statement, parameters)
     names = list(result.keys())

@@ -1,4 +1,4 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import ShiftStatus
@@ -6,7 +6,7 @@ from kasklaar.domain.request_clock import RequestClock
 from kasklaar.errors import ConflictError, ErrorCode, NotFoundError, RuleViolationError
 from kasklaar.models import Shift, Shop
 from kasklaar.schemas.shift import ClockInRequest, ShiftResponse
-from kasklaar.services.events import publish_change
+from kasklaar.services.events import Event, publish_event
 from kasklaar.services.locks import lock_creation_in_shop
 from kasklaar.services.opening_float import calculate_opening_float
 from kasklaar.services.rows import Row, fetch_rows, select_fields
@@ -17,6 +17,7 @@ OPEN_SHIFT_QUERY = select(Shift).where(IS_OWN_SHIFT, Shift.clock_out_at.is_(None
 STORED_OR_OPEN_SHIFT_QUERY = select_fields(Shift, ShiftResponse).where(
     IS_OWN_SHIFT, (Shift.client_id == bindparam("client_id")) | Shift.clock_out_at.is_(None)
 )
+INSERT_STATEMENT = insert(Shift).returning(*Shift.__table__.columns)
 
 
 async def find_open_shift(session: AsyncSession, caller: Caller) -> Shift | None:
@@ -41,24 +42,29 @@ async def clock_in(
 
     clock_in_time = clock.resolve_tap_time(request.clock_in_at)
     opening_float = await calculate_opening_float(session, request.shop_id, clock_in_time.value)
-    shift = Shift(
-        business_id=caller.business_id,
-        shop_id=request.shop_id,
-        member_id=caller.member_id,
-        client_id=request.client_id,
-        clock_in_at=clock_in_time.value,
-        clock_in_received_at=clock.received_at,
-        time_replaced=clock_in_time.is_replaced,
-        wage_at_shift_srd=caller.hourly_wage_srd,
-        opening_float_srd=opening_float.opening_float_srd,
-        status=ShiftStatus.OPEN,
-        shop_name=shop["name"],
-        member_name=caller.display_name,
+    values = {
+        "business_id": caller.business_id,
+        "shop_id": request.shop_id,
+        "member_id": caller.member_id,
+        "client_id": request.client_id,
+        "clock_in_at": clock_in_time.value,
+        "clock_in_received_at": clock.received_at,
+        "time_replaced": clock_in_time.is_replaced,
+        "wage_at_shift_srd": caller.hourly_wage_srd,
+        "opening_float_srd": opening_float.opening_float_srd,
+        "status": ShiftStatus.OPEN,
+    }
+    [row] = await fetch_rows(session, INSERT_STATEMENT, values)
+    shift = ShiftResponse(**row, shop_name=shop["name"], member_name=caller.display_name)
+    event = Event(
+        type="shift.opened",
+        entity_id=shift.id,
+        business_id=shift.business_id,
+        shop_ids=[shift.shop_id],
+        member_id=shift.member_id,
     )
-    session.add(shift)
-    await session.flush()
-    await publish_change(session, shift, "opened")
-    return ShiftResponse.model_validate(shift)
+    await publish_event(session, event)
+    return shift
 
 
 def _check_shop_available(caller: Caller, shop: Row) -> None:
