@@ -87,6 +87,30 @@ it('marks restored data for a refetch', async () => {
   expect((await saveAndRestore()).getQueryState(ME_KEY)?.isInvalidated).toBe(true);
 });
 
+it('writes a burst of changes once, a second after the first', async () => {
+  await persistCache(queryClient, storage, ME.email);
+  const setItem = jest.spyOn(storage, 'setItem');
+  queryClient.setQueryData(ME_KEY, ME);
+  await jest.advanceTimersByTimeAsync(999);
+  queryClient.setQueryData(ME_KEY, { ...ME, last_shop_id: 'shop-noord' });
+  expect(setItem).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(setItem.mock.calls).toEqual([[expect.any(String), expect.stringContaining('shop-noord')]]);
+});
+
+it('discards a scheduled write when the cache is deleted', async () => {
+  const persistence = await persistCache(queryClient, storage, ME.email);
+  queryClient.setQueryData(ME_KEY, ME);
+  persistence.stop();
+
+  await persistence.deleteCache();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(getStoredText()).toBe('');
+});
+
 it('saves at once after the clock is set back', async () => {
   const persistence = await persistCache(queryClient, storage, ME.email);
   persistence.stop();

@@ -3,7 +3,6 @@ import type { DehydratedState, InfiniteData, Query, QueryClient } from '@tanstac
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 
@@ -16,6 +15,9 @@ const CACHE_FORMAT_VERSION = '1';
 
 /** Android gives AsyncStorage 6 MB in all, and the queue must always fit. */
 const MAX_CACHE_BYTES = 900_000;
+
+/** Serializing blocks the JavaScript thread, so it must not delay the render of a response. */
+const SAVE_DELAY_MS = 1000;
 
 /** Clocking in and closing offline need these, so they are the last to be evicted. */
 const ESSENTIAL_OPERATION_IDS: OperationId[] = ['getMe', 'getOpeningFloat'];
@@ -78,7 +80,7 @@ function serializeWithinCap(client: PersistedClient): string {
 }
 
 export type CachePersistence = {
-  /** Writes the cache now. Later changes are written at most once a second. */
+  /** Writes the cache now, instead of `SAVE_DELAY_MS` after its first unsaved change. */
   saveCache(): Promise<void>;
   stop(): void;
   deleteCache(): Promise<void>;
@@ -90,7 +92,8 @@ export async function persistCache(
   storage: KeyValueStorage,
   email: string,
 ): Promise<CachePersistence> {
-  const createOptions = (throttleTime: number) => ({
+  // A reused persister would wait for the time of its last write after the clock is set back.
+  const createOptions = () => ({
     queryClient,
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
@@ -98,7 +101,6 @@ export async function persistCache(
       storage,
       key: getAccountKey(email, 'cache'),
       serialize: serializeWithinCap,
-      throttleTime,
     }),
     dehydrateOptions: {
       // The default would drop a query whose last refetch failed, as every refetch does offline.
@@ -106,23 +108,33 @@ export async function persistCache(
         query.state.data !== undefined && !hasOperationId(query, UNPERSISTED_OPERATION_IDS),
     },
   });
-  const throttledOptions = createOptions(1000);
   let latestSave = Promise.resolve();
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function cancelScheduledSave(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+  }
+
+  function saveCache(): Promise<void> {
+    cancelScheduledSave();
+    latestSave = persistQueryClientSave(createOptions());
+    return latestSave;
+  }
 
   // The persister deletes a cache that it cannot read; the app then starts without one.
-  await persistQueryClientRestore(throttledOptions).catch(() => undefined);
+  await persistQueryClientRestore(createOptions()).catch(() => undefined);
 
   return {
-    saveCache() {
-      // A reused persister would wait for the time of its last write after the clock is set back.
-      latestSave = persistQueryClientSave(createOptions(0));
-      return latestSave;
-    },
-    stop: persistQueryClientSubscribe(throttledOptions),
+    saveCache,
+    stop: queryClient.getQueryCache().subscribe(({ type }) => {
+      if (type === 'updated' || type === 'removed')
+        saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
+    }),
     async deleteCache() {
+      cancelScheduledSave();
       await latestSave;
-      // Removing also discards the scheduled write.
-      await throttledOptions.persister.removeClient();
+      await createOptions().persister.removeClient();
     },
   };
 }

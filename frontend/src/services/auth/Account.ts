@@ -158,7 +158,7 @@ export class Account {
 
   private handleFocusChange(isFocused: boolean): void {
     this.updateLiveConnection();
-    // The system may end a backgrounded app before the throttled write.
+    // The system may end a backgrounded app before the scheduled write.
     void (isFocused ? this.queue.sync() : this.persistence.saveCache());
   }
 
