@@ -10,7 +10,7 @@ import {
   getTimeHoursAgo,
   goOffline,
   holdRequests,
-  installSheetCamera,
+  installPreviewCamera,
   pressNext,
   scene,
   submitClose,
@@ -39,7 +39,7 @@ scene('close shift', async ({ owner, employee, openApp, capture, t }) => {
     occurred_at: getTimeHoursAgo(9),
   });
   await employee.clockIn({ clock_in_at: getTimeHoursAgo(8) });
-  const page = await openApp(employee, { beforeLoad: installSheetCamera });
+  const page = await openApp(employee, { beforeLoad: installPreviewCamera });
 
   await getButton(page, t('employee.openShift.start.action')).click();
   await expect(page.getByText(t('common.movementTypes.bank_deposit')).last()).toBeVisible();

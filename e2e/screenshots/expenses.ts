@@ -9,6 +9,7 @@ import {
   getDateDaysAgo,
   goOffline,
   holdRequests,
+  installPreviewCamera,
   scene,
   signInDemoUser,
 } from '../support';
@@ -50,7 +51,7 @@ scene('expense list and detail', async ({ openApp, capture, t }) => {
 });
 
 scene('expense form', async ({ openApp, capture, t }) => {
-  const page = await openApp(await signInDemoUser('owner'));
+  const page = await openApp(await signInDemoUser('owner'), { beforeLoad: installPreviewCamera });
   await openExpensesTab(page, t);
   await clickButton(page, t('expenses.add'));
   await clickButton(page, t('expenses.form.save'));

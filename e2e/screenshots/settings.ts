@@ -37,6 +37,9 @@ scene('sign-out with unsent work', async ({ employee, openApp, capture, t }) => 
   await expect(clockInButton).toBeVisible();
   await goOffline(page);
   await clockInButton.click();
+  const confirmation = page.getByText(t('employee.clockedInAt', { shopName: 'Centrum' }));
+  await expect(confirmation).toBeVisible();
+  await expect(confirmation).toBeHidden();
   await getButton(page, t('common.account')).click();
   await getButton(page, t('settings.signOut.action')).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();

@@ -55,10 +55,7 @@ scene('shifts without data', async ({ owner, openApp, capture, t }) => {
 scene('flagged shift', async ({ owner, employee, openApp, capture, t }) => {
   await employee.workShift({ ...SHORT_CLOSE, clock_in_at: getTimeHoursAgo(8) });
   const page = await openApp(owner);
-  const restore = await holdRequests(page, 'GET /shifts/*');
   await page.getByText(t('dashboard.shop.flagged', { count: 1 })).click();
-  await capture(page, 'shift-detail-loading');
-  await restore();
   await expect(page.getByTestId('photo-thumbnail').locator('img')).toBeAttached();
   await capture(page, 'shift-detail');
 

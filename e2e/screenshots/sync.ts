@@ -4,7 +4,9 @@ import {
   failRequests,
   goOffline,
   holdRequests,
+  installPreviewCamera,
   scene,
+  waitForCamera,
 } from '../support';
 import {
   buildExpenseOperation,
@@ -50,6 +52,20 @@ scene('sync failed', async ({ openApp, capture, t }) => {
     .first()
     .click();
   await capture(page, 'sync-discard');
+});
+
+scene('sync with a refused photo', async ({ employee, openApp, capture, t }) => {
+  const page = await openApp(employee, { beforeLoad: installPreviewCamera });
+  await expect(page.getByRole('tab', { name: t('common.tabs.History') })).toBeVisible();
+  await failRequests(page, 'POST /media', 422, 'not_a_jpeg');
+  await restartWithQueue(page, employee, buildShiftOperations(employee));
+  await page.getByText(t('sync.banner.failed', { count: 1 })).click();
+  await expect(page.getByText(t('errors.not_a_jpeg'))).toHaveCount(1);
+  await capture(page, 'sync-photo-refused');
+
+  await page.getByRole('button', { name: t('sync.newPhoto.title') }).click();
+  await waitForCamera(page);
+  await capture(page, 'sync-new-photo');
 });
 
 scene('sync empty', async ({ employee, openApp, capture, t }) => {
