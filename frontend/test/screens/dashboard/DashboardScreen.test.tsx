@@ -64,6 +64,17 @@ describe('totals', () => {
     expect(await screen.findByText('−100.00')).toHaveStyle({ color: lightColors.error });
   });
 
+  it('shows the time of the last load instead of "Live" after a failed refresh', async () => {
+    const phone = await renderDashboard();
+    await phone.emitEvent('ready');
+    await screen.findByText('Live');
+
+    phone.api.failNext('getDashboard', new FakeApiError(404, 'not_found'));
+    await phone.emitEvent('shift.closed', SHOP_ID);
+
+    expect(await screen.findByText('Updated today 17:00')).toBeOnTheScreen();
+  });
+
   it('names the day of cached totals when they cannot be refreshed', async () => {
     const api = createApi();
     api.respond('getDashboard', () => {

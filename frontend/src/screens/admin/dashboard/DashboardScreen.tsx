@@ -48,7 +48,9 @@ export function DashboardScreen(): ReactNode {
             {dashboard.shops.length > 0 && (
               <SectionHeader
                 title={t('dashboard.shops')}
-                action={<LiveIndicator updatedAt={query.dataUpdatedAt} />}
+                action={
+                  <LiveIndicator updatedAt={query.dataUpdatedAt} hasRefreshFailed={query.isError} />
+                }
               />
             )}
             <ShopCardList dashboard={dashboard} reviewItems={reviewQueue.items} />

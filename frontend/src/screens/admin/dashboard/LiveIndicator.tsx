@@ -7,11 +7,16 @@ import { useLiveStatus } from '../../../hooks/useConnectivity';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme';
 
-/** Shows "Live", or the time of the last successful load while no events arrive. */
-export function LiveIndicator({ updatedAt }: { updatedAt: number }): ReactNode {
+interface LiveIndicatorProps {
+  updatedAt: number;
+  hasRefreshFailed: boolean;
+}
+
+/** Shows "Live", or the time of the last successful load while the figures do not update. */
+export function LiveIndicator({ updatedAt, hasRefreshFailed }: LiveIndicatorProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const isLive = useLiveStatus() === 'live';
+  const isLive = useLiveStatus() === 'live' && !hasRefreshFailed;
   return (
     <View accessible style={styles.indicator}>
       {isLive && <Icon name="circle" size={10} color="success" />}
