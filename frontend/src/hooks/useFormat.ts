@@ -7,6 +7,7 @@ import type { Language } from '../domain/language';
 import { formatAmount, parseDecimal, type AmountFormatOptions } from '../domain/money';
 import { addPeriods, getTimeOfDay, getToday } from '../domain/periods';
 import type { DateRange, Instant, IsoDate } from '../domain/periods';
+import { preventLineBreaks } from '../domain/text';
 import { getCurrentLanguage } from '../locales/i18n';
 
 /** Integer cents or hundredths of an hour, or the API's decimal string. */
@@ -65,7 +66,7 @@ function createFormatter(language: Language, t: TFunction): Formatter {
     formatDateTime(instant) {
       const date = resolveIsoDate(instant);
       const day = getRelativeDayName(date)?.toLowerCase() ?? formatUnambiguousDate(date, 'short');
-      return `${day} ${getTimeOfDay(instant)}`;
+      return preventLineBreaks(`${day} ${getTimeOfDay(instant)}`);
     },
   };
 }

@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.gutter,
+    padding: spacing.gutter,
   },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeferredItems } from '../../hooks/useDeferredItems';
-import { radii, spacing, useAppTheme } from '../../theme';
+import { radii, spacing, useAppTheme, useIsLargeFont } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -34,6 +34,7 @@ export function OptionList<TValue extends string | null>({
   onChange,
 }: SingleChoiceProps<TValue>): ReactNode {
   const { colors } = useAppTheme();
+  const isLargeFont = useIsLargeFont();
   const mountedOptions = useDeferredItems(options, INITIAL_OPTION_COUNT);
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>
@@ -53,7 +54,7 @@ export function OptionList<TValue extends string | null>({
                 : { borderColor: colors.outlineVariant },
             ]}
           >
-            {option.icon && <Icon name={option.icon} color={color} />}
+            {option.icon && !isLargeFont && <Icon name={option.icon} color={color} />}
             <Column fill>
               <Text variant="title" color={color}>
                 {option.label}

@@ -118,7 +118,7 @@ export const common = {
     loading: 'Loading',
     errorTitle: 'This could not be loaded',
     offlineTitle: 'Connect to load this',
-    offlineMessage: 'It loads when you are back online.',
+    offlineMessage: 'Loading resumes when you are online.',
     refreshFailed: 'Could not refresh. You see the last saved figures.',
   },
   discardChanges: {

@@ -40,7 +40,7 @@ export const employee = {
     discardTitle: 'Discard this count?',
     discardMessage: 'The figures and the photo are deleted from this phone for good.',
   },
-  cashMovement: { title: 'Cash in or out', subtitle: 'Deposit, change or payment' },
+  cashMovement: { title: 'Cash in or out', subtitle: 'Bank deposit, change, paid from the till' },
   corrections: {
     open: 'Correction waiting for an answer',
     approved: 'Correction approved',

@@ -10,6 +10,7 @@ import {
   Text,
 } from '../../../components';
 import { getDifferenceColor, getShiftDisplayStatus } from '../../../domain/shiftStatus';
+import { truncateName } from '../../../domain/text';
 import { useFormat } from '../../../hooks/useFormat';
 import type { CashBookEntry, CashMovementResponse, ShiftResponse } from '../../../services/api';
 import type { QueuedEntry } from './cashBookItems';
@@ -38,7 +39,7 @@ export function CountRow({
     <AmountRow
       leading={<IconCircle icon={COUNT_ICON} tone={COUNT_TONES[getDifferenceColor(shift)]} />}
       title={t('cashBook.count')}
-      subtitle={`${formatTime(entry.occurred_at)} · ${shift.member_name}`}
+      subtitle={`${formatTime(entry.occurred_at)} · ${truncateName(shift.member_name)}`}
       remark={difference}
       amount={formatAmount(entry.running_amount_srd)}
       amountDetail={<ShiftStatusBadge status={getShiftDisplayStatus(shift)} />}
@@ -61,7 +62,7 @@ export function MovementRow({
         <IconCircle icon={MOVEMENT_ICONS[movementType]} tone={voided ? 'neutral' : 'info'} />
       }
       title={t(`common.movementTypes.${movementType}`)}
-      subtitle={`${formatTime(entry.occurred_at)} · ${movement.created_by_name}`}
+      subtitle={`${formatTime(entry.occurred_at)} · ${truncateName(movement.created_by_name)}`}
       remark={voided ? describeVoidReason(movement.void_reason, t) : movement.note}
       amount={formatAmount(movement.signed_amount_srd, { signed: true })}
       voided={voided}

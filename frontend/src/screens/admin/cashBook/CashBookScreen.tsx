@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, EmptyState, PagedList, Screen, Text } from '../../../components';
+import { Button, ButtonRow, EmptyState, PagedList, Screen } from '../../../components';
 import { getIsoDate } from '../../../domain/periods';
 import { useCashBook } from '../../../hooks/useCashBook';
 import { useFormat } from '../../../hooks/useFormat';
@@ -78,11 +78,7 @@ export function CashBookScreen({ navigation, route }: RootScreenProps<'CashBook'
   return (
     <Screen
       title={t('cashBook.title')}
-      appBarContent={
-        <Text color="onAppBar" numberOfLines={1}>
-          {shop?.name}
-        </Text>
-      }
+      subtitle={shop?.name}
       scrollable={false}
       fab={
         isEmpty
