@@ -7,6 +7,7 @@ import {
   getButton,
   openLatestShift,
   openOwnShift,
+  openTab,
   pressNext,
   takePhoto,
   test,
@@ -23,10 +24,6 @@ const SHORT_COUNT: CloseInput = { commission: '150', balance: '2000', banknotes:
 async function expectAccessibleScreen(page: Page, text: string): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await expect.poll(() => findAccessibilityViolations(page), `screen with "${text}"`).toEqual([]);
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
 }
 
 function goBack(page: Page): Promise<void> {

@@ -7,6 +7,7 @@ import {
   getButton,
   holdRequests,
   openLatestShift,
+  openTab,
   pressNext,
   takePhoto,
   test,
@@ -34,14 +35,10 @@ async function expectIntactScreen(page: Page, text: string, name: string): Promi
   await getButton(page, name).click({ trial: true });
 }
 
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
-
 test.describe('layouts at 200 % font size', () => {
   test('hold on the sign-in screen', async ({ openApp, t }) => {
     const page = await openApp(undefined, APP_OPTIONS);
-    await expectIntactTexts(page, t('auth.signIn.submit'));
+    await expectIntactScreen(page, t('auth.signIn.title'), t('auth.signIn.submit'));
     await expect(page.getByText(t('auth.signIn.submit'))).toHaveCSS('font-size', '32px');
   });
 

@@ -2,17 +2,21 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { expect, failRequests, getButton, goOffline, holdRequests, scene } from '../support';
+import {
+  expect,
+  failRequests,
+  getButton,
+  goOffline,
+  holdRequests,
+  openTab,
+  scene,
+} from '../support';
 import type { Endpoint } from '../support/network';
 
 interface LoadedScreen {
   name: string;
   endpoint: Endpoint;
   openScreen(page: Page, t: TFunction): Promise<void>;
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
 }
 
 const SCREENS: LoadedScreen[] = [

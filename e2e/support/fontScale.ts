@@ -67,6 +67,7 @@ function observeTexts(fontScale: number): void {
     line-height: calc(var(--line-height) * var(--scale)) !important;
   }`);
   document.adoptedStyleSheets.push(styleSheet);
+  window.addEventListener('resize', scaleTexts);
   document.fonts.addEventListener('loadingdone', scaleTexts);
   new MutationObserver(scaleTexts).observe(document, {
     subtree: true,

@@ -1,0 +1,5 @@
+import type { Page } from '@playwright/test';
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
