@@ -1,7 +1,9 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from anyio import Semaphore
+from fastapi import APIRouter, Depends, Query
 
 from kasklaar.routers.dependencies import Admin, AppResources, RequestSession
 from kasklaar.schemas.common import PageQuery
@@ -16,6 +18,18 @@ from kasklaar.services import members
 
 router = APIRouter(tags=["members"])
 
+MAIL_SEMAPHORE = Semaphore(3)
+
+
+async def limit_mail_requests() -> AsyncIterator[None]:
+    """An invite is mailed within its transaction, so a slow SMTP server could take the pool."""
+    async with MAIL_SEMAPHORE:
+        yield
+
+
+# A route's `dependencies` run first, so a request that waits here holds no connection.
+MAIL_DEPENDENCIES = [Depends(limit_mail_requests, scope="function")]
+
 
 @router.get("/members")
 async def list_members(
@@ -24,14 +38,14 @@ async def list_members(
     return await members.list_members(session, caller, query)
 
 
-@router.post("/members", status_code=201)
+@router.post("/members", status_code=201, dependencies=MAIL_DEPENDENCIES)
 async def invite_member(
     session: RequestSession, resources: AppResources, caller: Admin, request: MemberCreate
 ) -> MemberResponse:
     return await members.invite_member(session, resources.mailer, caller, request)
 
 
-@router.patch("/members/{member_id}")
+@router.patch("/members/{member_id}", dependencies=MAIL_DEPENDENCIES)
 async def update_member(
     session: RequestSession,
     resources: AppResources,
@@ -42,7 +56,7 @@ async def update_member(
     return await members.update_member(session, resources.mailer, caller, member_id, request)
 
 
-@router.post("/members/{member_id}/resend-invite", status_code=204)
+@router.post("/members/{member_id}/resend-invite", status_code=204, dependencies=MAIL_DEPENDENCIES)
 async def resend_invite(
     session: RequestSession,
     resources: AppResources,

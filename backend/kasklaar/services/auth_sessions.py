@@ -1,7 +1,7 @@
 """Revocable session tokens."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -82,11 +82,7 @@ async def get_identity(session: AsyncSession, session_id: UUID) -> Identity:
     if row is None or row.expires_at <= now:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "token is expired or revoked")
     if row.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
-        await session.execute(
-            update(AuthSession)
-            .where(AuthSession.id == session_id)
-            .values(expires_at=now + SESSION_LIFETIME)
-        )
+        await _renew_session(session, session_id, now + SESSION_LIFETIME)
     caller = None
     if row.member_id is not None:
         caller = Caller(
@@ -99,6 +95,14 @@ async def get_identity(session: AsyncSession, session_id: UUID) -> Identity:
             hourly_wage_srd=row.hourly_wage_srd,
         )
     return Identity(session_id, row.account_id, row.email, caller)
+
+
+async def _renew_session(session: AsyncSession, session_id: UUID, expires_at: datetime) -> None:
+    """Skip a row that another request is renewing, because its transaction may be slow."""
+    unlocked_id = select(AuthSession.id).filter_by(id=session_id).with_for_update(skip_locked=True)
+    await session.execute(
+        update(AuthSession).where(AuthSession.id.in_(unlocked_id)).values(expires_at=expires_at)
+    )
 
 
 async def revoke_session(session: AsyncSession, identity: Identity) -> None:
