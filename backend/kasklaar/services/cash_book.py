@@ -50,12 +50,12 @@ async def get_cash_book(
 ) -> CashBookPage:
     shape, parameters = bind_filters(caller, shop_id=shop_id)
     # Merged here, because PostgreSQL sorts the shop's whole history for a UNION of the two.
-    rows = await COUNT_LIST.fetch_rows(session, shape, parameters, query)
+    rows = await COUNT_LIST.fetch_page_and_next_row(session, shape, parameters, query)
     if len(rows) > query.limit:
         # The counts alone fill the page, so no movement before their first day can be on it.
         first_date = get_local_date(rows[-1]["occurred_at"])
         shape, parameters = bind_filters(caller, shop_id=shop_id, start_date=first_date)
-    rows += await MOVEMENT_LIST.fetch_rows(session, shape, parameters, query)
+    rows += await MOVEMENT_LIST.fetch_page_and_next_row(session, shape, parameters, query)
     if not rows:
         await check_shop_visible(session, caller, shop_id)
     rows.sort(key=COUNT_LIST.get_key, reverse=True)

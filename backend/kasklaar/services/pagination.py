@@ -39,9 +39,11 @@ class PagedList:
         self, session: AsyncSession, shape: FilterShape, parameters: Parameters, query: PageQuery
     ) -> tuple[list[Row], str | None]:
         """Return the rows of the page and the cursor of the next one."""
-        return self.split_page(await self.fetch_rows(session, shape, parameters, query), query)
+        return self.split_page(
+            await self.fetch_page_and_next_row(session, shape, parameters, query), query
+        )
 
-    async def fetch_rows(
+    async def fetch_page_and_next_row(
         self, session: AsyncSession, shape: FilterShape, parameters: Parameters, query: PageQuery
     ) -> list[Row]:
         """Fetch one row more than the page holds, which tells whether another page follows."""

@@ -88,7 +88,9 @@ async def get_review_queue(
     rows, next_cursor = await REVIEW_LIST.fetch_page(session, shape, parameters, query)
     count_rows = rows
     if not rows and query.cursor is not None:
-        count_rows = await REVIEW_LIST.fetch_rows(session, shape, parameters, PageQuery(limit=1))
+        count_rows = await REVIEW_LIST.fetch_page_and_next_row(
+            session, shape, parameters, PageQuery(limit=1)
+        )
     return ReviewQueuePage(
         items=rows,
         next_cursor=next_cursor,

@@ -37,11 +37,17 @@ async def test_shortages_and_overages_do_not_cancel(september):
     )
 
 
-async def test_report_is_split_by_day_shop_and_category(september):
+async def test_report_is_split_by_day(september):
     days = [day["totals"]["net_result_srd"] for day in september["daily_totals"]]
-    shops = [shop["totals"]["net_result_srd"] for shop in september["shop_totals"]]
     assert (len(days), days[:3]) == (30, ["200.00", "-74.50", "0.00"])
+
+
+async def test_report_is_split_by_shop(september):
+    shops = [shop["totals"]["net_result_srd"] for shop in september["shop_totals"]]
     assert shops == ["125.50", "74.75"]
+
+
+async def test_report_is_split_by_category(september):
     assert september["category_totals"] == [
         {"category": "rent", "expenses_srd": "300.00"},
         {"category": "supplies", "expenses_srd": "25.25"},
