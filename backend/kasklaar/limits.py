@@ -20,6 +20,7 @@ MAX_NAME_LENGTH = 60
 MAX_TEXT_LENGTH = 1000
 MIN_REASON_LENGTH = 5
 MAX_BANKNOTE_QUANTITY = 9999
+MAX_HOURS_ADJUSTMENT = 1000
 # An event lists the shops before and after an edit, and a NOTIFY payload holds 8,000 bytes.
 MAX_SHOPS_PER_MEMBER = 80
 

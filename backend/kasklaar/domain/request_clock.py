@@ -24,8 +24,10 @@ class RequestClock:
         self, tapped_at: datetime | None, *, not_before: datetime | None = None
     ) -> OperationTime:
         """Correct `tapped_at` for clock skew; replace an implausible time with `received_at`."""
+        # Another replica stored `not_before`, and its clock may be ahead of this one.
+        received_at = max(self.received_at, not_before or self.received_at)
         if tapped_at is None:
-            return OperationTime(self.received_at)
+            return OperationTime(received_at)
         corrected_time = tapped_at + self._get_clock_correction()
         earliest_time = self.received_at - MAX_OPERATION_AGE
         if (
@@ -33,8 +35,8 @@ class RequestClock:
             or corrected_time < earliest_time
             or (not_before is not None and corrected_time < not_before)
         ):
-            return OperationTime(self.received_at, is_replaced=True)
-        return OperationTime(min(corrected_time, self.received_at))
+            return OperationTime(received_at, is_replaced=True)
+        return OperationTime(min(corrected_time, received_at))
 
     def resolve_entered_time(self, field_name: str, entered_time: datetime) -> datetime:
         """Accept a time that the user picked. It does not depend on the phone's clock."""

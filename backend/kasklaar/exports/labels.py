@@ -102,6 +102,7 @@ LABELS = {
         "De afsluiting kwam alsnog binnen, met de eigen commissie",
         "The close arrived after all, with its own commission",
     ),
+    "takings_counted": ("De shift is alsnog geteld", "The shift was counted after all"),
     "weekdays": ("ma di wo do vr za zo", "Mon Tue Wed Thu Fri Sat Sun"),
 }
 

@@ -21,8 +21,13 @@ from kasklaar.models import Adjustment, BanknoteCount, CashMovement, Expense, Me
 from kasklaar.services.expense_movements import EDITED_EXPENSE_VOID_REASON
 from kasklaar.services.filters import FilterShape
 from kasklaar.services.rows import RowSelect
+from kasklaar.services.uncounted_takings import COUNTED_TAKINGS_VOID_REASON
 
 DENOMINATIONS = (500, 200, 100, 50, 20, 10, 5)
+VOID_REASON_LABEL_KEYS: dict[str | None, str] = {
+    EDITED_EXPENSE_VOID_REASON: "edited_expense",
+    COUNTED_TAKINGS_VOID_REASON: "takings_counted",
+}
 
 
 def build_banknote_field(denomination: int) -> Field:
@@ -211,8 +216,8 @@ def describe_movement_status(row: AnyRow, document: Document) -> str:
 
 def describe_movement_void_reason(row: AnyRow, document: Document) -> CellValue:
     void_reason: str | None = row.void_reason
-    is_replaced = void_reason == EDITED_EXPENSE_VOID_REASON
-    return document.translate("edited_expense") if is_replaced else void_reason
+    label_key = VOID_REASON_LABEL_KEYS.get(void_reason)
+    return void_reason if label_key is None else document.translate(label_key)
 
 
 MOVEMENT_SHEET = RecordSheet(

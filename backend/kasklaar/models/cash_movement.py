@@ -48,6 +48,7 @@ class CashMovement(Record):
     occurred_at: Mapped[datetime]
     expense_id: Mapped[UUID | None] = mapped_column(ForeignKey("expenses.id"), index=True)
     adjustment_id: Mapped[UUID | None] = mapped_column(ForeignKey("adjustments.id"))
+    is_uncounted_takings: Mapped[bool] = mapped_column(server_default="false")
     needs_confirmation: Mapped[bool] = mapped_column(server_default="false")
     confirmed_by: Mapped[MemberId | None]
     voided: Mapped[bool] = mapped_column(server_default="false")

@@ -19,6 +19,11 @@ class CashMovementCreate(BaseModel):
     is_time_entered: bool = Field(
         default=False, description="The user picked `occurred_at`: no clock correction applies."
     )
+    is_uncounted_takings: bool = Field(
+        default=False,
+        description="The takings of a force-closed shift, with the next count's `counted_at` as "
+        "`occurred_at`. The server voids the movement if that shift gets a count of its own.",
+    )
 
 
 class CashMovementQuery(PageQuery):

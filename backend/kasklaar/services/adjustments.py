@@ -10,19 +10,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasklaar.domain.enums import AdjustmentType, AuditAction, MovementType, ReconciliationCause
 from kasklaar.domain.shift_totals import ZERO
 from kasklaar.errors import ErrorCode, RuleViolationError
+from kasklaar.limits import MAX_HOURS_ADJUSTMENT
 from kasklaar.models import Adjustment, CashMovement, Shift
 from kasklaar.schemas.adjustment import AdjustmentCreate, CorrectionRequestCreate
 from kasklaar.schemas.shift import ShiftDetailResponse
 from kasklaar.services.audit import take_snapshot, write_audit_entry
-from kasklaar.services.cash_movements import add_movement
 from kasklaar.services.events import publish_change
 from kasklaar.services.locks import get_with_shop_lock, lock_record_creation
+from kasklaar.services.movement_records import add_movement
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.scope import Caller, reject_self_approval
 from kasklaar.services.shift_details import get_shift_detail
 from kasklaar.services.shifts import reject_open_shift
 
-MAX_HOURS_ADJUSTMENT = 1000
 TIMESTAMP_RESOLUTION = timedelta(microseconds=1)
 
 

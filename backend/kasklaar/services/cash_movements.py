@@ -19,15 +19,16 @@ from kasklaar.services.audit import take_snapshot, write_audit_entry
 from kasklaar.services.events import publish_change
 from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.locks import get_with_shop_lock, lock_creation_in_shop
+from kasklaar.services.movement_records import add_movement, mark_movement_voided
 from kasklaar.services.movement_rules import (
     reject_void_of_own_float,
-    requires_confirmation,
     resolve_time_in_own_shift,
 )
 from kasklaar.services.pagination import PagedList
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
 from kasklaar.services.scope import Caller, get_visible, reject_self_approval
+from kasklaar.services.uncounted_takings import void_takings_if_counted
 
 
 def _select_movements(shape: FilterShape) -> RowSelect:
@@ -84,34 +85,18 @@ async def create_cash_movement(
         amount_srd=request.amount_srd,
         note=request.note,
         occurred_at=occurred_at,
+        is_uncounted_takings=request.is_uncounted_takings,
         needs_confirmation=movement_time.is_replaced,
         shop_name=shop["name"],
         created_by_name=caller.display_name,
     )
     await add_movement(session, caller, movement)
+    if movement.is_uncounted_takings:
+        await void_takings_if_counted(session, movement)
     await reconcile_next_count(
         session, ReconciliationCause.LATE_MOVEMENT, movement.shop_id, movement.occurred_at
     )
     return CashMovementResponse.model_validate(movement)
-
-
-async def add_movement(session: AsyncSession, caller: Caller, movement: CashMovement) -> None:
-    """Store `movement` in the caller's name. Call with its shop locked, and reconcile after."""
-    movement.business_id = caller.business_id
-    movement.created_by = caller.member_id
-    if not movement.needs_confirmation:
-        movement.needs_confirmation = await requires_confirmation(session, caller, movement)
-    session.add(movement)
-    await session.flush()
-    await publish_change(session, movement, "created")
-
-
-async def mark_movement_voided(session: AsyncSession, movement: CashMovement, reason: str) -> None:
-    """Call with the movement's shop locked, and reconcile after."""
-    movement.voided = True
-    movement.void_reason = reason
-    movement.needs_confirmation = False
-    await publish_change(session, movement, "voided")
 
 
 async def void_cash_movement(

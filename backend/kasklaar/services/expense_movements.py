@@ -5,8 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import MovementType, ReconciliationCause
 from kasklaar.models import CashMovement, Expense
-from kasklaar.services.cash_movements import add_movement, mark_movement_voided
 from kasklaar.services.locks import lock_shops
+from kasklaar.services.movement_records import add_movement, mark_movement_voided
 from kasklaar.services.movement_rules import reject_void_of_own_float
 from kasklaar.services.reconciliation import reconcile_next_count
 from kasklaar.services.scope import Caller
@@ -72,4 +72,4 @@ def _build_movement(expense: Expense) -> CashMovement:
 def _get_payment(movement: CashMovement | None) -> tuple[object, ...] | None:
     if movement is None:
         return None
-    return movement.shop_id, movement.amount_srd, movement.occurred_at
+    return movement.shop_id, movement.amount_srd, movement.occurred_at, movement.note

@@ -26,13 +26,15 @@ from kasklaar.services.movement_rules import require_confirmation_of_own_movemen
 from kasklaar.services.opening_float import calculate_opening_float
 from kasklaar.services.photos import IS_OWN_PHOTO
 from kasklaar.services.reconciliation import reconcile_next_count, reverse_commission_adjustments
-from kasklaar.services.rows import Row, execute_statement
+from kasklaar.services.rows import Row, execute_statement, fetch_rows
+from kasklaar.services.uncounted_takings import void_takings_of_shift
 
 IS_STORED_CLOSE = Shift.close_client_id == bindparam("close_client_id")
 OTHER_SHIFT = aliased(Shift)
 OWN_SHIFT_QUERY = (
     select(
         Shift,
+        Member.role,
         IS_OWN_PHOTO,
         exists().where(
             OTHER_SHIFT.member_id == Shift.member_id, OTHER_SHIFT.clock_out_at > Shift.clock_in_at
@@ -41,8 +43,9 @@ OWN_SHIFT_QUERY = (
         .where(OTHER_SHIFT.shop_id == Shift.shop_id)
         .scalar_subquery(),
     )
+    .join_from(Shift, Member, Member.id == Shift.member_id)
     .where(
-        Shift.member_id.in_(select(Member.id).filter_by(auth_user_id=bindparam("account_id"))),
+        Member.auth_user_id == bindparam("account_id"),
         IS_STORED_CLOSE | (Shift.client_id == bindparam("shift_client_id")),
     )
     .order_by(IS_STORED_CLOSE.desc().nulls_last())
@@ -66,6 +69,7 @@ class CloseState(NamedTuple):
     """A row of `OWN_SHIFT_QUERY`. It spares a punctual close the queries for late arrivals."""
 
     shift: Shift
+    member_role: Role
     is_own_photo: bool
     may_overlap: bool
     shop_last_counted_at: datetime | None
@@ -95,7 +99,7 @@ async def close_shift(
     opening_float = await calculate_opening_float(
         session, shift.shop_id, count_time.value, shift.client_id
     )
-    if identity.caller is not None and identity.caller.role == Role.MANAGER:
+    if state.member_role == Role.MANAGER:
         await require_confirmation_of_own_movements(session, shift, opening_float)
     slip_number, tolerance_srd = await _allocate_slip_number(session, shift.business_id)
     if not shift.force_closed:
@@ -108,7 +112,9 @@ async def close_shift(
     shift.counted_at = count_time.value
     shift.close_received_at = clock.received_at
     shift.time_replaced = shift.time_replaced or count_time.is_replaced
-    reverse_commission_adjustments(session, shift)
+    if shift.force_closed:
+        reverse_commission_adjustments(session, shift)
+        await void_takings_of_shift(session, shift, count_time.value)
     if banknote_counts := _build_banknote_counts(shift.id, request):
         await execute_statement(session, BANKNOTE_COUNT_STATEMENT, banknote_counts)
     if state.shop_last_counted_at is not None and state.shop_last_counted_at >= count_time.value:
@@ -133,12 +139,11 @@ async def _lock_own_shift(
         "shift_client_id": request.shift_client_id,
         "photo_id": request.sheet_photo_id,
     }
-    await execute_statement(session, OWN_SHOP_LOCK_STATEMENT, parameters)
-    row = (await session.execute(OWN_SHIFT_QUERY, parameters)).one_or_none()
-    if row is None:
+    if not await fetch_rows(session, OWN_SHOP_LOCK_STATEMENT, parameters):
         identity.require_caller()
         raise NotFoundError(Shift.__tablename__, request.shift_client_id)
-    return CloseState(*row)
+    result = await session.execute(OWN_SHIFT_QUERY, parameters)
+    return CloseState(*result.one())
 
 
 async def _allocate_slip_number(session: AsyncSession, business_id: UUID) -> tuple[int, Decimal]:

@@ -150,3 +150,11 @@ async def test_manager_cannot_void_the_starting_cash_of_their_open_shift(owner, 
     movement = await owner.create_movement("cash_in", "500")
     await manager.clock_in()
     assert read_error(await post_void(manager, movement)) == (422, "self_approval_forbidden")
+
+
+async def test_own_movement_needs_confirmation_when_the_manager_has_left(owner, manager):
+    await manager.create_movement("cash_out", "500")
+    shift = await manager.clock_in()
+    await manager.post("/me/leave")
+    await manager.close_shift(shift, balance_srd="500")
+    assert await owner.list_review_reasons() == ["unconfirmed_movement"]

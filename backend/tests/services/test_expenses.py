@@ -33,21 +33,21 @@ async def test_voided_expense_cannot_be_edited(owner):
     assert read_error(response) == (409, "already_voided")
 
 
-async def test_edit_and_void_are_audited_with_before_and_after(owner):
+async def get_audited_change(user, expense, field_name):
+    [entry] = (await user.fetch(f"/expenses/{expense['id']}"))["audit_entries"]
+    return entry["action"], entry["before"][field_name], entry["after"][field_name]
+
+
+async def test_edit_is_audited_with_before_and_after(owner):
     expense = await owner.create_expense()
     await owner.patch(f"/expenses/{expense['id']}", amount_srd="250")
+    assert await get_audited_change(owner, expense, "amount_srd") == ("update", "300.00", "250.00")
+
+
+async def test_void_is_audited_with_before_and_after(owner):
+    expense = await owner.create_expense()
     await post_void(owner, expense)
-    void, edit = (await owner.fetch(f"/expenses/{expense['id']}"))["audit_entries"]
-    assert (edit["action"], edit["before"]["amount_srd"], edit["after"]["amount_srd"]) == (
-        "update",
-        "300.00",
-        "250.00",
-    )
-    assert (void["action"], void["before"]["voided"], void["after"]["voided"]) == (
-        "void",
-        False,
-        True,
-    )
+    assert await get_audited_change(owner, expense, "voided") == ("void", False, True)
 
 
 async def test_edit_without_a_change_is_not_audited(owner):
@@ -149,3 +149,10 @@ async def test_manager_cannot_void_a_till_expense_of_their_own_count(owner, mana
     expense = await owner.create_expense(paid_from_till=True)
     await manager.work_shift("700", balance_srd="1000")
     assert read_error(await post_void(manager, expense)) == (422, "self_approval_forbidden")
+
+
+async def test_movement_follows_the_edited_note_of_its_expense(owner):
+    expense = await owner.create_expense(paid_from_till=True, note="Paper")
+    await owner.patch(f"/expenses/{expense['id']}", note="Ink")
+    movements = await owner.list_items("/cash-movements")
+    assert [movement["note"] for movement in movements if not movement["voided"]] == ["Ink"]

@@ -213,3 +213,21 @@ async def test_close_that_races_a_force_close_keeps_the_count(owner, employee):
         employee.submit("/shifts/close", **body),
     )
     assert (await owner.get_shift(shift))["counted_cash_srd"] == "10.00"
+
+
+async def test_close_on_a_server_whose_clock_lags_the_clock_in_is_stored(owner, clock):
+    shift = await owner.clock_in()
+    clock.shift(timedelta(seconds=-5))
+    assert (await owner.close_shift(shift))["hours"] == "0.00"
+
+
+async def test_duplicate_closes_that_race_their_clock_in_give_no_server_error(owner):
+    for _ in range(10):
+        client_id = create_client_id()
+        body = await owner.build_close({"client_id": client_id})
+        _shift, *responses = await asyncio.gather(
+            owner.clock_in(client_id=client_id),
+            *(owner.post("/shifts/close", **body) for _ in range(3)),
+        )
+        assert {response.status_code for response in responses} <= {200, 404}
+        await owner.submit("/shifts/close", **body)

@@ -14,6 +14,7 @@ export const cashBook = {
   unconfirmed: 'Not confirmed',
   voidedWithReason: 'Voided: {{reason}}',
   expenseEdited: 'The expense was edited',
+  takingsCounted: 'The shift was counted after all',
   movement: {
     title: 'Cash movement',
     recordedBy: 'Recorded by',

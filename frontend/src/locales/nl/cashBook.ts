@@ -15,6 +15,7 @@ export const cashBook: typeof english = {
   unconfirmed: 'Niet bevestigd',
   voidedWithReason: 'Ongeldig: {{reason}}',
   expenseEdited: 'De uitgave is gewijzigd',
+  takingsCounted: 'De shift is alsnog geteld',
   movement: {
     title: 'Kasboeking',
     recordedBy: 'Geboekt door',

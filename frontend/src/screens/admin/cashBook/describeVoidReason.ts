@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
-/** The server's `void_reason` for a movement that an edit of its expense replaced. */
-const EDITED_EXPENSE_VOID_REASON = 'expense_edited';
+/** The `void_reason` of a movement that the server voided by itself. */
+const AUTOMATIC_REASON_KEYS = new Map<string | null, 'expenseEdited' | 'takingsCounted'>([
+  ['expense_edited', 'expenseEdited'],
+  ['takings_counted', 'takingsCounted'],
+]);
 
 export function describeVoidReason(voidReason: string | null, t: TFunction): string {
-  const reason =
-    voidReason === EDITED_EXPENSE_VOID_REASON ? t('cashBook.expenseEdited') : voidReason;
-  return t('cashBook.voidedWithReason', { reason });
+  const key = AUTOMATIC_REASON_KEYS.get(voidReason);
+  return t('cashBook.voidedWithReason', { reason: key ? t(`cashBook.${key}`) : voidReason });
 }
