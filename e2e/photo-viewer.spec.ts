@@ -33,6 +33,8 @@ test('zooms the photo on a pinch', async ({ owner, employee, openApp, t }) => {
   const page = await openApp(owner);
   const content = await openSheetPhoto(page, t);
   const session = await page.context().newCDPSession(page);
+  // Until the compositor has a frame with the viewer's touch-action, a pinch zooms the whole page.
+  await page.screenshot();
 
   for (let offset = 20; offset <= 160; offset += 10) {
     await session.send('Input.dispatchTouchEvent', {
