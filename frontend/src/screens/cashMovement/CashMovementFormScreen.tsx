@@ -70,7 +70,8 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
 
   const submission = useSubmit(form, async ({ movementType, amount, note }) => {
     if (!tillTime.validateChoice()) return;
-    const { enteredTime } = tillTime;
+    const { enteredTime, selectedChoice } = tillTime;
+    const isUncountedTakings = purpose === 'takings' && selectedChoice === takingsCountedAt;
     await enqueueMovement({
       client_id: clientId,
       shop_id: shopId,
@@ -78,6 +79,7 @@ export function CashMovementFormScreen({ route }: RootScreenProps<'CashMovementF
       amount_srd: serializeDecimal(amount),
       note,
       ...(enteredTime && { occurred_at: enteredTime, is_time_entered: true }),
+      ...(isUncountedTakings && { is_uncounted_takings: true }),
     });
     showToast(t('cashBook.form.saved'));
     leaveScreen();
