@@ -40,7 +40,7 @@ export function AppBar({
             {title}
           </Text>
           {subtitle ? (
-            <Text {...TEXT_PROPS} variant="caption">
+            <Text {...TEXT_PROPS} variant="caption" style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   titles: { flex: 1, marginLeft: spacing.xs, paddingVertical: spacing.xs },
   title: { fontSize: 21 },
+  subtitle: { marginRight: spacing.gap },
   indented: { marginLeft: spacing.gap },
   extension: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
 });

@@ -121,7 +121,7 @@ export const common: typeof english = {
     errorTitle: 'Laden is niet gelukt',
     offlineTitle: 'Maak verbinding met internet om dit te laden',
     offlineMessage: 'Het laden begint zodra u weer online bent.',
-    refreshFailed: 'Vernieuwen is mislukt. U ziet de laatst opgeslagen cijfers.',
+    refreshFailed: 'Vernieuwen mislukt. U ziet oudere cijfers.',
   },
   discardChanges: {
     title: 'Wijzigingen weggooien?',

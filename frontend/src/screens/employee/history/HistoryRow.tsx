@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DateColumn, ListRow, ShiftStatusBadge, SyncBadge } from '../../../components';
 import { getDifferenceColor, getShiftDisplayStatus } from '../../../domain/shiftStatus';
-import { truncateName } from '../../../domain/text';
 import { useFormat, type DecimalValue } from '../../../hooks/useFormat';
 import type { CorrectionRequestResponse } from '../../../services/api';
 import { getOperationTime } from '../../../services/sync/operationTime';
@@ -41,7 +40,7 @@ export const HistoryRow = memo(function HistoryRow({
     return (
       <ListRow
         leading={<DateColumn date={clockInAt} />}
-        title={truncateName(operation.shopName)}
+        title={operation.shopName}
         subtitle={formatDuration(close && getOperationTime(close), close?.totals.hoursHundredths)}
         value={
           hasDifference ? formatAmount(close.totals.differenceCents, { signed: true }) : undefined
@@ -60,7 +59,7 @@ export const HistoryRow = memo(function HistoryRow({
     <>
       <ListRow
         leading={<DateColumn date={clockInAt} />}
-        title={truncateName(shift.shop_name)}
+        title={shift.shop_name}
         subtitle={formatDuration(shift.clock_out_at, shift.adjusted_hours)}
         value={difference ? formatAmount(difference, { signed: true }) : undefined}
         valueLabel={t('common.figures.difference')}
