@@ -56,6 +56,9 @@ class RangeReport(ResponseModel):
     start_date: dt.date
     end_date: dt.date
     totals: Totals
+    short_shift_count: int = Field(
+        description="Shifts with an adjusted shortage above their tolerance."
+    )
     daily_totals: list[DailyTotals] = Field(description="Every day of the period.")
     shop_totals: list[ShopTotals]
     category_totals: list[CategoryTotal] = Field(description="Highest first; none at 0.")

@@ -45,6 +45,7 @@ async def get_range_report(
         start_date=date_range.start_date,
         end_date=date_range.end_date,
         totals=total_row,
+        short_shift_count=total_row["short_shift_count"],
         daily_totals=[
             {"date": day, "totals": row_by_date.get(day, NO_TOTALS)}
             for day in date_range.list_dates()

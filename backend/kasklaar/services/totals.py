@@ -31,6 +31,9 @@ def sum_or_zero(expression: Any) -> ColumnElement[Decimal]:
 
 SHIFT_TOTAL_COLUMNS: list[Label[Any]] = [
     func.count().label("shift_count"),
+    func.count()
+    .filter(Shift.adjusted_difference_srd < -Shift.tolerance_srd)
+    .label("short_shift_count"),
     sum_or_zero(Shift.adjusted_commission_srd).label("commission_srd"),
     sum_or_zero(Shift.difference_srd).label("difference_srd"),
     sum_or_zero(Shift.adjusted_difference_srd).label("adjusted_difference_srd"),
@@ -49,7 +52,7 @@ def build_closed_shift_condition(shape: FilterShape) -> ColumnElement[bool]:
 
 
 def sum_shift_totals(sums: Subquery) -> list[Label[Decimal]]:
-    """Return the columns of `ShiftTotals`, summed over rows that hold `SHIFT_TOTAL_COLUMNS`."""
+    """Sum each of `SHIFT_TOTAL_COLUMNS` over the rows of `sums`."""
     return [sum_or_zero(sums.c[column.name]).label(column.name) for column in SHIFT_TOTAL_COLUMNS]
 
 

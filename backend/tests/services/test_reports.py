@@ -54,6 +54,17 @@ async def test_report_is_split_by_category(september):
     ]
 
 
+async def test_shortage_above_the_tolerance_counts_as_a_short_shift(september):
+    assert september["short_shift_count"] == 1
+
+
+async def test_tolerated_shortages_do_not_add_up_to_a_short_shift(owner):
+    await owner.work_hours("08:00", "12:00", balance_srd="25")
+    await owner.work_hours("12:00", "16:00", balance_srd="25")
+    report = await owner.fetch("/reports", period="day", date="2025-09-17")
+    assert (report["totals"]["shortage_srd"], report["short_shift_count"]) == ("-50.00", 0)
+
+
 async def test_report_holds_the_net_result_of_the_previous_period(september):
     assert september["previous_net_result_srd"] == "-70.00"
 

@@ -4,6 +4,7 @@ import * as Clipboard from 'expo-clipboard';
 import { addPeriods, getPeriodRange, getToday } from '../../../src/domain/periods';
 import { ReportsScreen } from '../../../src/screens/admin/reports/ReportsScreen';
 import type { ReportResponse } from '../../../src/services/api';
+import { lightColors } from '../../../src/theme/colors';
 import {
   buildMe,
   buildTotals,
@@ -33,6 +34,7 @@ const report: ReportResponse = {
   start_date: '2025-03-01',
   end_date: '2025-03-31',
   totals,
+  short_shift_count: 1,
   daily_totals: [
     { date: '2025-03-01', totals: buildTotals({ commission_srd: '500.00' }) },
     { date: '2025-03-02', totals: buildTotals({ commission_srd: '2000.00', hours: '9.50' }) },
@@ -54,6 +56,18 @@ it('compares a finished period with the one before', async () => {
   await renderReports();
 
   expect(screen.getByText('Change +400.00')).toBeOnTheScreen();
+});
+
+it('shows the shortage in red when a shift exceeded its tolerance', async () => {
+  await renderReports();
+
+  expect(screen.getByText('−100.00')).toHaveStyle({ color: lightColors.error });
+});
+
+it('does not show a sum of tolerated shortages in red', async () => {
+  await renderReports({ ...report, short_shift_count: 0 });
+
+  expect(screen.getByText('−100.00')).toHaveStyle({ color: lightColors.onSurface });
 });
 
 it('shows no change while the period is running', async () => {

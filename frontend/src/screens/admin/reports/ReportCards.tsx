@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider, FigureRow, KeyFigure, StatGrid, Text } from '../../../components';
 import { parseDecimal } from '../../../domain/money';
 import { getToday, type Period } from '../../../domain/periods';
-import { isWithinTolerance } from '../../../domain/shiftTotals';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSession } from '../../../hooks/useMe';
-import type { CategoryTotal, ReportResponse, Totals } from '../../../services/api';
+import type { CategoryTotal, ReportResponse } from '../../../services/api';
 import { spacing } from '../../../theme';
 
 interface NetResultCardProps {
@@ -54,12 +52,11 @@ export function NetResultCard({ report, period }: NetResultCardProps): ReactNode
   );
 }
 
-export function DifferencesCard({ totals }: { totals: Totals }): ReactNode {
+export function DifferencesCard({ report }: { report: ReportResponse }): ReactNode {
+  const { totals } = report;
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const formatSigned = (amount: string): string => formatAmount(amount, { signed: true });
-  const toleranceCents = parseDecimal(useSession().business.tolerance_srd);
-  const isShortageTolerated = isWithinTolerance(parseDecimal(totals.shortage_srd), toleranceCents);
   return (
     <Card>
       <StatGrid
@@ -67,7 +64,7 @@ export function DifferencesCard({ totals }: { totals: Totals }): ReactNode {
           {
             label: t('common.figures.short'),
             value: formatSigned(totals.shortage_srd),
-            color: isShortageTolerated ? undefined : 'error',
+            color: report.short_shift_count > 0 ? 'error' : undefined,
           },
           { label: t('common.figures.over'), value: formatSigned(totals.overage_srd) },
           {

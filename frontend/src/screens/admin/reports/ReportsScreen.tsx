@@ -62,7 +62,7 @@ export function ReportsScreen(): ReactNode {
           <>
             <NetResultCard report={report} period={period} />
             <ReportChartCard report={report} />
-            <DifferencesCard totals={report.totals} />
+            <DifferencesCard report={report} />
             <ExpenseCategoriesCard categoryTotals={report.category_totals} />
             <RowGroup>
               <ListRow
