@@ -114,6 +114,38 @@ test('explains an overage with the takings of the uncounted shift before it', as
   await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
 });
 
+test('counts recorded takings once when the uncounted shift is closed after all', async ({
+  owner,
+  employee,
+  manager,
+  openApp,
+  t,
+}) => {
+  const clockOutAt = getTimeHoursAgo(52);
+  const forgottenShift = await employee.clockIn({ clock_in_at: getTimeHoursAgo(60) });
+  await api.forceCloseShift({
+    client: owner.client,
+    path: { shift_id: forgottenShift.id },
+    body: { clock_out_at: clockOutAt },
+  });
+  await manager.workShift({ balance_srd: '1000', counted_srd: '1500' });
+  const page = await openApp(owner);
+  await page.getByRole('button', { name: '1 flagged at Centrum' }).click();
+  await page.getByRole('button', { name: t('shifts.detail.recordTakings') }).click();
+  await page.getByLabel('Amount').fill('500');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
+
+  await employee.closeShift(forgottenShift, {
+    clock_out_at: clockOutAt,
+    balance_srd: '500',
+    counted_srd: '500',
+  });
+
+  const { data } = await api.listShifts({ client: owner.client });
+  expect(data.items.map((shift) => shift.adjusted_difference_srd)).toEqual(['0.00', '0.00']);
+});
+
 test('points to an earlier open shift until its late count explains the overage', async ({
   owner,
   manager,

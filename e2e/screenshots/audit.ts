@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import {
   createLongValueBusiness,
   expect,
+  failRequests,
   goOffline,
   holdRequests,
   scene,
@@ -46,6 +47,14 @@ scene('audit log of a new business', async ({ owner, openApp, capture, t }) => {
   await filterByKind(page, t, t('audit.entities.shop'));
   await expect(page.getByText(t('audit.offlineTitle'))).toBeVisible();
   await capture(page, 'audit-log-offline');
+});
+
+scene('audit log error', async ({ owner, openApp, capture, t }) => {
+  const page = await openApp(owner);
+  await failRequests(page, 'GET /audit-entries');
+  await openAuditLog(page, t);
+  await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+  await capture(page, 'audit-log-error');
 });
 
 scene('audit log with long values', async ({ openApp, capture, t }) => {

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import {
   createLongValueBusiness,
   expect,
+  failRequests,
   goOffline,
   holdRequests,
   scene,
@@ -90,4 +91,12 @@ scene('cash movement of an employee', async ({ employee, openApp, capture, t }) 
   await page.getByRole('button', { name: t('employee.cashMovement.title') }).click();
   await page.getByRole('button', { name: t('common.actions.save') }).click();
   await capture(page, 'cash-movement-form-employee');
+});
+
+scene('cash book error', async ({ owner, openApp, capture, t }) => {
+  const page = await openApp(owner);
+  await failRequests(page, 'GET /shops/*/cash-book');
+  await openCashBook(page, t, 'Centrum');
+  await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+  await capture(page, 'cash-book-error');
 });

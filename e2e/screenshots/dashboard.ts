@@ -76,3 +76,20 @@ scene('dashboard with long values', async ({ openApp, capture, t }) => {
   await expect(page.getByText(t('review.reasons.open_too_long'))).toBeVisible();
   await capture(page, 'review-queue-long-values');
 });
+
+scene('review queue first load', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInDemoUser('owner'), {
+    beforeLoad: (page) => holdRequests(page, 'GET /review-queue'),
+  });
+  await page.getByText(t('review.title')).click();
+  await capture(page, 'review-queue-loading');
+});
+
+scene('review queue error', async ({ openApp, capture, t }) => {
+  const page = await openApp(await signInDemoUser('owner'), {
+    beforeLoad: (page) => failRequests(page, 'GET /review-queue'),
+  });
+  await page.getByText(t('review.title')).click();
+  await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+  await capture(page, 'review-queue-error');
+});

@@ -5,6 +5,7 @@ import {
   createLongValueBusiness,
   expect,
   failRequests,
+  getButton,
   getTimeHoursAgo,
   goOffline,
   holdRequests,
@@ -172,4 +173,26 @@ scene('shift with long values', async ({ openApp, capture, t }) => {
   await expect(page.getByTestId('difference-card')).toBeVisible();
   await capture(page, 'shift-detail-long-values');
   await capture(page, 'shift-detail-long-values-end', { isScrolledToEnd: true });
+});
+
+scene('takings of an uncounted shift', async ({ owner, employee, openApp, capture, t }) => {
+  const uncountedShift = await employee.clockIn({ clock_in_at: getTimeHoursAgo(9) });
+  await api.forceCloseShift({
+    client: owner.client,
+    path: { shift_id: uncountedShift.id },
+    body: { clock_out_at: getTimeHoursAgo(5) },
+  });
+  await employee.workShift({
+    clock_in_at: getTimeHoursAgo(4),
+    balance_srd: '1000',
+    counted_srd: '1700',
+  });
+  const page = await openApp(owner);
+  await openLatestShift(page, t, 'Priya');
+  await expect(getButton(page, t('shifts.detail.recordTakings'))).toBeVisible();
+  await capture(page, 'shift-detail-after-uncounted');
+
+  await getButton(page, t('shifts.detail.recordTakings')).click();
+  await page.getByLabel(t('common.fields.amount')).fill('700');
+  await capture(page, 'takings-form');
 });

@@ -68,6 +68,24 @@ scene('sync with a refused photo', async ({ employee, openApp, capture, t }) => 
   await capture(page, 'sync-new-photo');
 });
 
+scene('sync during an upload', async ({ employee, openApp, capture, t }) => {
+  const page = await openApp(employee);
+  await expect(page.getByRole('tab', { name: t('common.tabs.History') })).toBeVisible();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 1000,
+  });
+  await restartWithQueue(page, employee, buildShiftOperations(employee));
+  await page.getByRole('button', { name: t('common.account') }).click();
+  await page.getByRole('button', { name: t('sync.title') }).click();
+  await expect(page.getByRole('progressbar', { name: /%/ })).toBeVisible();
+  await capture(page, 'sync-uploading');
+});
+
 scene('sync empty', async ({ employee, openApp, capture, t }) => {
   const page = await openApp(employee);
   await page.getByRole('button', { name: t('common.account') }).click();

@@ -42,7 +42,7 @@ export const cashBook: typeof english = {
     },
     startingCashNote: 'Startgeld',
     startingCashHint: 'Het geld dat voor de eerste shift in de kas zit.',
-    takingsNote: 'Opbrengst van een niet getelde shift',
+    takingsNote: 'Opbrengst niet getelde shift',
     takingsHint: 'Het saldo van de shift die niet is geteld, volgens de commissiestaat.',
     confirmationHint: 'Dit telt meteen mee. De eigenaar of een manager bevestigt het later.',
     expenseHint: 'Iets betaald? Voeg het toe als uitgave, zodat het meetelt in het resultaat.',

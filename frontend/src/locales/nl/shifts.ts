@@ -49,7 +49,7 @@ export const shifts: typeof english = {
     adjusted_outside_tolerance:
       'Bij het tellen klopte de kas, maar na correctie is het verschil groter dan toegestaan.',
     follows_uncounted_shift:
-      'De shift hiervoor is niet geteld. De ontvangsten daarvan kunnen hier als overschot te zien zijn.',
+      'De shift hiervoor is niet geteld. De opbrengst daarvan kan hier als overschot te zien zijn.',
   },
   adjustments: {
     title: 'Correcties',

@@ -51,6 +51,26 @@ describe('CashMovementFormScreen', () => {
     expect(await saveMovement(api)).toMatchObject({ shop_id: SHOP_ID });
   });
 
+  it('marks the takings of an uncounted shift', async () => {
+    const shift = buildClosedShift();
+    const api = Object.assign(new FakeApiServer(), { shifts: [shift] });
+    const params = { shopId: SHOP_ID, takingsCountedAt: shift.counted_at };
+    await renderScreen(CashMovementFormScreen, { api, me: buildMe('owner'), params });
+    await screen.findByText(/^Before the count/);
+    await fillField('Amount', '700');
+    expect(await saveMovement(api)).toMatchObject({
+      occurred_at: shift.counted_at,
+      is_uncounted_takings: true,
+    });
+  });
+
+  it('does not mark an ordinary movement as takings', async () => {
+    const { api } = await renderForm('employee');
+    await selectOption(/Cash in/);
+    await fillField('Amount', '700');
+    expect(await saveMovement(api)).not.toHaveProperty('is_uncounted_takings');
+  });
+
   it('requires a type', async () => {
     const { hasGoneBack } = await renderForm('owner');
     await fillField('Amount', '100');
