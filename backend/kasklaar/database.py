@@ -14,8 +14,10 @@ POOL_TIMEOUT_SECONDS = 8
 CONNECT_TIMEOUT_SECONDS = 5
 QUERY_TIMEOUT_SECONDS = 8
 
-# PostgreSQL releases the locks of a server that vanished after a minute, instead of two hours.
-KEEPALIVE_SETTINGS = {
+CONNECTION_SETTINGS = {
+    # The value for an SSD. At the default of 4, a generic plan sorts a shop's whole history.
+    "random_page_cost": "1.1",
+    # PostgreSQL releases the locks of a server that vanished after a minute, instead of two hours.
     "tcp_keepalives_idle": "30",
     "tcp_keepalives_interval": "10",
     "tcp_keepalives_count": "3",
@@ -30,7 +32,7 @@ async def open_connection(
         database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
         command_timeout=query_timeout_seconds,
-        server_settings=KEEPALIVE_SETTINGS,
+        server_settings=CONNECTION_SETTINGS,
     )
 
 
