@@ -1,7 +1,6 @@
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction
@@ -28,18 +27,12 @@ from kasklaar.services.pagination import PagedList
 from kasklaar.services.photos import check_own_photo
 from kasklaar.services.rows import RowSelect, fetch_rows, fetch_value, select_fields
 from kasklaar.services.scope import Caller, check_shop_visible, get_visible
-from kasklaar.services.totals import sum_or_zero
+from kasklaar.services.totals import select_expense_total
 
 CLEARABLE_FIELDS = {"note", "receipt_photo_id"}
 OWN_EXPENSE_QUERY = select_fields(Expense, ExpenseResponse).where(
     Expense.created_by == bindparam("member_id"), Expense.client_id == bindparam("client_id")
 )
-
-
-@cache
-def _select_total(shape: FilterShape) -> RowSelect:
-    total = select(sum_or_zero(Expense.amount_srd))
-    return total.where(shape.build_condition(Expense), ~Expense.voided)
 
 
 def _select_expenses(shape: FilterShape) -> RowSelect:
@@ -57,7 +50,7 @@ async def list_expenses(session: AsyncSession, caller: Caller, query: ExpenseQue
     expenses, next_cursor = await EXPENSE_LIST.fetch_page(session, shape, parameters, query)
     total_srd = None
     if query.cursor is None:
-        total_srd = await fetch_value(session, _select_total(shape), parameters)
+        total_srd = await fetch_value(session, select_expense_total(shape), parameters)
     return ExpensePage(items=expenses, next_cursor=next_cursor, total_srd=total_srd)
 
 

@@ -1,19 +1,17 @@
 from dataclasses import asdict
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.periods import DateRange, get_period_range, get_previous_period_range
 from kasklaar.errors import NotFoundError
 from kasklaar.models import Shop
 from kasklaar.schemas.report import NO_TOTALS, RangeReport, ReportQuery, ReportResponse
-from kasklaar.services.filters import FilterShape, bind_filters
-from kasklaar.services.rows import RowSelect, fetch_rows, fetch_value
+from kasklaar.services.filters import bind_filters
+from kasklaar.services.rows import fetch_rows, fetch_value
 from kasklaar.services.scope import Caller
 from kasklaar.services.shops import list_shops_by_name
-from kasklaar.services.totals import select_totals
+from kasklaar.services.totals import select_net_result, select_totals
 
 
 async def get_report(session: AsyncSession, caller: Caller, query: ReportQuery) -> ReportResponse:
@@ -21,7 +19,7 @@ async def get_report(session: AsyncSession, caller: Caller, query: ReportQuery) 
     report = await get_range_report(session, caller, date_range, query.shop)
     previous_range = get_previous_period_range(query.period, query.date)
     shape, parameters = bind_filters(caller, **asdict(previous_range), shop_id=query.shop)
-    previous_net_result_srd = await fetch_value(session, _select_net_result(shape), parameters)
+    previous_net_result_srd = await fetch_value(session, select_net_result(shape), parameters)
     return ReportResponse(**dict(report), previous_net_result_srd=previous_net_result_srd)
 
 
@@ -61,9 +59,3 @@ async def get_range_report(
         ],
         category_totals=sorted(category_rows, key=lambda row: row["expenses_srd"], reverse=True),
     )
-
-
-@cache
-def _select_net_result(shape: FilterShape) -> RowSelect:
-    """PostgreSQL skips the sums that the net result does not need."""
-    return select(select_totals(shape).subquery().c.net_result_srd)

@@ -51,6 +51,10 @@ def build_closed_shift_condition(shape: FilterShape) -> ColumnElement[bool]:
     return shape.build_condition(Shift) & Shift.clock_out_at.is_not(None)
 
 
+def build_booked_expense_condition(shape: FilterShape) -> ColumnElement[bool]:
+    return shape.build_condition(Expense) & ~Expense.voided
+
+
 def sum_shift_totals(sums: Subquery) -> list[Label[Decimal]]:
     """Sum each of `SHIFT_TOTAL_COLUMNS` over the rows of `sums`."""
     return [sum_or_zero(sums.c[column.name]).label(column.name) for column in SHIFT_TOTAL_COLUMNS]
@@ -71,17 +75,34 @@ def select_totals(shape: FilterShape, *group_names: str) -> RowSelect:
         SQL_ZERO, *SHIFT_TOTAL_COLUMNS
     )
     sums = union_all(
-        expense_sums.where(shape.build_condition(Expense), ~Expense.voided),
+        expense_sums.where(build_booked_expense_condition(shape)),
         shift_sums.where(build_closed_shift_condition(shape)),
     ).subquery("sums")
     groups = [sums.c[name] for name in group_names]
-    net_result = sums.c.commission_srd - sums.c.labor_cost_srd - sums.c.expenses_srd
     return select(
         *groups,
         *sum_shift_totals(sums),
         sum_or_zero(sums.c.expenses_srd).label("expenses_srd"),
-        sum_or_zero(net_result).label("net_result_srd"),
+        sum_or_zero(_build_net_result(sums, sums.c.expenses_srd)).label("net_result_srd"),
     ).group_by(*groups)
+
+
+@cache
+def select_expense_total(shape: FilterShape) -> RowSelect:
+    return select(sum_or_zero(Expense.amount_srd)).where(build_booked_expense_condition(shape))
+
+
+@cache
+def select_net_result(shape: FilterShape) -> RowSelect:
+    """PostgreSQL skips the unused sums here, which it cannot in the UNION of `select_totals`."""
+    shift_sums = select(*SHIFT_TOTAL_COLUMNS).where(build_closed_shift_condition(shape)).subquery()
+    return select(_build_net_result(shift_sums, select_expense_total(shape).scalar_subquery()))
+
+
+def _build_net_result(
+    shift_sums: Subquery, expenses_srd: ColumnElement[Decimal]
+) -> ColumnElement[Decimal]:
+    return shift_sums.c.commission_srd - shift_sums.c.labor_cost_srd - expenses_srd
 
 
 def _select_groups(
