@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasklaar.domain.enums import AuditAction
 from kasklaar.domain.request_clock import RequestClock
+from kasklaar.domain.shift_totals import ZERO
 from kasklaar.errors import ConflictError, ErrorCode, NotFoundError
 from kasklaar.limits import MAX_PAGE_SIZE
 from kasklaar.models import Expense, Shop
@@ -25,7 +26,7 @@ from kasklaar.services.filters import FilterShape, bind_filters
 from kasklaar.services.locks import lock_creation_in_shop
 from kasklaar.services.pagination import PagedList
 from kasklaar.services.photos import check_own_photo
-from kasklaar.services.rows import RowSelect, fetch_rows, fetch_value, select_fields
+from kasklaar.services.rows import RowSelect, fetch_rows, select_fields
 from kasklaar.services.scope import Caller, check_shop_visible, get_visible
 from kasklaar.services.totals import select_expense_total
 
@@ -39,7 +40,15 @@ def _select_expenses(shape: FilterShape) -> RowSelect:
     return select_fields(Expense, ExpenseResponse).where(shape.build_condition(Expense))
 
 
-EXPENSE_LIST = PagedList(_select_expenses, "date", "created_at", "id")
+def _select_expenses_with_total(shape: FilterShape) -> RowSelect:
+    """In one statement, the total always matches the rows."""
+    total = select_expense_total(shape).correlate(None).label("total_srd")
+    return _select_expenses(shape).add_columns(total)
+
+
+KEY_NAMES = ("date", "created_at", "id")
+FIRST_PAGE_LIST = PagedList(_select_expenses_with_total, *KEY_NAMES)
+LATER_PAGE_LIST = PagedList(_select_expenses, *KEY_NAMES)
 
 
 async def list_expenses(session: AsyncSession, caller: Caller, query: ExpenseQuery) -> ExpensePage:
@@ -47,10 +56,12 @@ async def list_expenses(session: AsyncSession, caller: Caller, query: ExpenseQue
     shape, parameters = bind_filters(
         caller, start_date=query.start_date, end_date=query.end_date, shop_id=query.shop_id
     )
-    expenses, next_cursor = await EXPENSE_LIST.fetch_page(session, shape, parameters, query)
-    total_srd = None
     if query.cursor is None:
-        total_srd = await fetch_value(session, select_expense_total(shape), parameters)
+        expenses, next_cursor = await FIRST_PAGE_LIST.fetch_page(session, shape, parameters, query)
+        total_srd = expenses[0]["total_srd"] if expenses else ZERO
+    else:
+        expenses, next_cursor = await LATER_PAGE_LIST.fetch_page(session, shape, parameters, query)
+        total_srd = None
     return ExpensePage(items=expenses, next_cursor=next_cursor, total_srd=total_srd)
 
 

@@ -87,7 +87,6 @@ def select_totals(shape: FilterShape, *group_names: str) -> RowSelect:
     ).group_by(*groups)
 
 
-@cache
 def select_expense_total(shape: FilterShape) -> RowSelect:
     return select(sum_or_zero(Expense.amount_srd)).where(build_booked_expense_condition(shape))
 

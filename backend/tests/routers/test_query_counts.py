@@ -63,7 +63,7 @@ async def test_authentication_takes_one_query(employee, record_queries):
         ("/reports/staff?start_date={today}&end_date={today}", 2),
         ("/shifts", 2),
         ("/shifts/{shift_id}", 2),
-        ("/expenses", 3),
+        ("/expenses", 2),
         ("/expenses/{expense_id}", 3),
         ("/cash-movements", 2),
         ("/correction-requests", 2),
