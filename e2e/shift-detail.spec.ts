@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import {
   api,
@@ -86,64 +87,58 @@ test('shows the employee why a correction was rejected', async ({
   await expect(employeePage.getByRole('group', { name: 'Commission 5,250.00' })).toBeVisible();
 });
 
-test('explains an overage with the takings of the uncounted shift before it', async ({
-  owner,
-  employee,
-  openApp,
-  t,
-}) => {
-  const forgottenShift = await employee.clockIn({ clock_in_at: getTimeHoursAgo(60) });
-  await api.forceCloseShift({
-    client: owner.client,
-    path: { shift_id: forgottenShift.id },
-    body: { clock_out_at: getTimeHoursAgo(52) },
-  });
-  await employee.workShift({
-    clock_in_at: getTimeHoursAgo(36),
-    clock_out_at: getTimeHoursAgo(28),
-    balance_srd: '1000',
-    counted_srd: '1500',
-  });
-  const page = await openApp(owner);
-  await page.getByRole('button', { name: '1 flagged at Centrum' }).click();
+test.describe('the takings of an uncounted shift', () => {
+  let forgottenShift: api.ShiftResponse;
 
-  await page.getByRole('button', { name: t('shifts.detail.recordTakings') }).click();
-  await page.getByLabel('Amount').fill('500');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-
-  await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
-});
-
-test('counts recorded takings once when the uncounted shift is closed after all', async ({
-  owner,
-  employee,
-  manager,
-  openApp,
-  t,
-}) => {
-  const clockOutAt = getTimeHoursAgo(52);
-  const forgottenShift = await employee.clockIn({ clock_in_at: getTimeHoursAgo(60) });
-  await api.forceCloseShift({
-    client: owner.client,
-    path: { shift_id: forgottenShift.id },
-    body: { clock_out_at: clockOutAt },
-  });
-  await manager.workShift({ balance_srd: '1000', counted_srd: '1500' });
-  const page = await openApp(owner);
-  await page.getByRole('button', { name: '1 flagged at Centrum' }).click();
-  await page.getByRole('button', { name: t('shifts.detail.recordTakings') }).click();
-  await page.getByLabel('Amount').fill('500');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
-
-  await employee.closeShift(forgottenShift, {
-    clock_out_at: clockOutAt,
-    balance_srd: '500',
-    counted_srd: '500',
+  test.beforeEach(async ({ owner, employee }) => {
+    forgottenShift = await employee.clockIn({ clock_in_at: getTimeHoursAgo(60) });
+    await api.forceCloseShift({
+      client: owner.client,
+      path: { shift_id: forgottenShift.id },
+      body: { clock_out_at: getTimeHoursAgo(52) },
+    });
+    await employee.workShift({
+      clock_in_at: getTimeHoursAgo(36),
+      clock_out_at: getTimeHoursAgo(28),
+      balance_srd: '1000',
+      counted_srd: '1500',
+    });
   });
 
-  const { data } = await api.listShifts({ client: owner.client });
-  expect(data.items.map((shift) => shift.adjusted_difference_srd)).toEqual(['0.00', '0.00']);
+  async function recordTakings(page: Page, t: TFunction): Promise<void> {
+    await page.getByRole('button', { name: '1 flagged at Centrum' }).click();
+    await page.getByRole('button', { name: t('shifts.detail.recordTakings') }).click();
+    await page.getByLabel('Amount').fill('500');
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+  }
+
+  test('explain the overage of the next shift', async ({ owner, openApp, t }) => {
+    const page = await openApp(owner);
+
+    await recordTakings(page, t);
+
+    await expect(page.getByText(t('shifts.notices.explained'))).toBeVisible();
+  });
+
+  test('count once when that shift is closed after all', async ({
+    owner,
+    employee,
+    openApp,
+    t,
+  }) => {
+    const page = await openApp(owner);
+    await recordTakings(page, t);
+    await page.getByText(t('shifts.notices.explained')).waitFor();
+
+    await employee.closeShift(forgottenShift, {
+      clock_out_at: getTimeHoursAgo(52),
+      balance_srd: '500',
+      counted_srd: '500',
+    });
+
+    const { data } = await api.listShifts({ client: owner.client });
+    expect(data.items.map((shift) => shift.adjusted_difference_srd)).toEqual(['0.00', '0.00']);
+  });
 });
 
 test('points to an earlier open shift until its late count explains the overage', async ({
